@@ -1,0 +1,56 @@
+/**
+ * Migrations of the user tables. `PRAGMA user_version` holds the number applied.
+ * A released entry never changes; a schema change appends one.
+ * Timestamps are milliseconds since the Unix epoch.
+ */
+export const USER_MIGRATIONS: readonly string[] = [
+  `
+CREATE TABLE settings (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  arabic_size TEXT NOT NULL CHECK (arabic_size IN ('small', 'medium', 'large')),
+  text_size TEXT NOT NULL CHECK (text_size IN ('small', 'medium', 'large')),
+  mushaf_fit_page INTEGER NOT NULL,
+  show_transliteration INTEGER NOT NULL,
+  show_roman_urdu INTEGER NOT NULL,
+  default_language TEXT NOT NULL CHECK (default_language IN ('en', 'ur')),
+  allow_cellular INTEGER NOT NULL,
+  theme TEXT NOT NULL CHECK (theme IN ('system', 'light', 'dark'))
+) STRICT;
+
+CREATE TABLE last_position (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  section TEXT NOT NULL CHECK (section IN ('mushaf', 'en', 'ur', 'tafseerEn', 'tafseerUr')),
+  verse_id TEXT NOT NULL,
+  page INTEGER,
+  paragraph_index INTEGER,
+  updated_at INTEGER NOT NULL
+) STRICT;
+
+CREATE TABLE verse_bookmarks (
+  id TEXT PRIMARY KEY,
+  verse_id TEXT NOT NULL UNIQUE,
+  section TEXT NOT NULL CHECK (section IN ('en', 'ur')),
+  created_at INTEGER NOT NULL
+) STRICT;
+
+CREATE TABLE page_bookmarks (
+  id TEXT PRIMARY KEY,
+  page INTEGER NOT NULL UNIQUE CHECK (page BETWEEN 1 AND 604),
+  created_at INTEGER NOT NULL
+) STRICT;
+
+CREATE TABLE notes (
+  id TEXT PRIMARY KEY,
+  verse_id TEXT NOT NULL UNIQUE,
+  body TEXT NOT NULL,
+  created_at INTEGER NOT NULL,
+  updated_at INTEGER NOT NULL
+) STRICT;
+
+CREATE TABLE note_drafts (
+  verse_id TEXT PRIMARY KEY,
+  body TEXT NOT NULL,
+  updated_at INTEGER NOT NULL
+) STRICT;
+`,
+];
