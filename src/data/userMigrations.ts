@@ -52,5 +52,31 @@ CREATE TABLE note_drafts (
   body TEXT NOT NULL,
   updated_at INTEGER NOT NULL
 ) STRICT;
+
+CREATE TABLE audio_downloads (
+  chapter INTEGER PRIMARY KEY CHECK (chapter BETWEEN 1 AND 114),
+  state TEXT NOT NULL CHECK (state IN ('queued', 'downloading', 'done', 'failed')),
+  bytes_total INTEGER NOT NULL,
+  bytes_done INTEGER NOT NULL,
+  local_path TEXT,
+  checksum TEXT NOT NULL,
+  error TEXT,
+  allow_cellular INTEGER NOT NULL,
+  queue_position INTEGER NOT NULL
+) STRICT;
+
+CREATE TABLE audio_manifest (
+  chapter INTEGER PRIMARY KEY CHECK (chapter BETWEEN 1 AND 114),
+  bytes INTEGER NOT NULL,
+  checksum TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE verse_timings (
+  chapter INTEGER NOT NULL,
+  checksum TEXT NOT NULL,
+  verse INTEGER NOT NULL,
+  start_ms INTEGER NOT NULL,
+  PRIMARY KEY (chapter, checksum, verse)
+) STRICT, WITHOUT ROWID;
 `,
 ];
