@@ -1,0 +1,9 @@
+//! Rehal's HTTP service: text and phonetic search over PostgreSQL, and chapter audio files.
+
+pub mod database;
+pub mod error;
+mod health;
+pub mod routes;
+pub mod search;
+pub mod server;
+pub mod state;

@@ -1,0 +1,3 @@
+//! Integration tests. Each sends real HTTP requests to the app, on a database of its own.
+
+mod test_app;
