@@ -18,9 +18,9 @@ pub struct SearchParameters {
     /// The normalized words joined by spaces or, with `phonetic=true`, the reduced phonetic key.
     #[param(min_length = 2, max_length = 2000)]
     pub q: String,
-    /// Ignored in phonetic mode, whose results are always verses.
+    /// Defaults to `all`. Ignored in phonetic mode, whose results are always verses.
     #[serde(default)]
-    #[param(inline, default = "all")]
+    #[param(inline)]
     pub scope: SearchScope,
     #[serde(default)]
     #[param(default = false)]
