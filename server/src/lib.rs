@@ -1,5 +1,6 @@
 //! Rehal's HTTP service: text and phonetic search over PostgreSQL, and chapter audio files.
 
+mod audio;
 pub mod database;
 pub mod error;
 mod health;

@@ -1,6 +1,7 @@
 use axum::Router;
 use axum::extract::{MatchedPath, Request};
 use axum::http::Method;
+use axum::routing::get;
 use tower_http::cors::{Any, CorsLayer};
 use tower_http::trace::{DefaultOnResponse, TraceLayer};
 use tracing::{Level, Span};
@@ -10,10 +11,10 @@ use utoipa_axum::routes;
 
 use crate::error::ApiError;
 use crate::state::AppState;
-use crate::{health, search};
+use crate::{audio, health, search};
 
 #[derive(OpenApi)]
-#[openapi(info(title = "Rehal"))]
+#[openapi(info(title = "Rehal"), paths(audio::get_chapter_audio))]
 struct ApiDocument;
 
 /// The one route list, from which both the router and the OpenAPI document are built.
@@ -24,6 +25,9 @@ fn list_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::with_openapi(document)
         .routes(routes!(health::get_health))
         .routes(routes!(search::get_search_results))
+        .routes(routes!(audio::get_audio_manifest))
+        // axum cannot match a suffix, so `/audio/{chapter}.mp3` is documented in `ApiDocument`.
+        .route("/audio/{file_name}", get(audio::get_chapter_audio))
 }
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

@@ -18,6 +18,10 @@ pub async fn serve(listener: TcpListener, state: AppState) -> io::Result<()> {
     let mut terminate = signal(SignalKind::terminate())?;
     println!("Listening on http://{}", listener.local_addr()?);
 
+    // Hashing every audio file takes seconds, so it starts before the first manifest request.
+    let audio_library = state.audio_library.clone();
+    tokio::spawn(async move { audio_library.list_entries().await });
+
     let listener = listener.tap_io(|stream| {
         if let Err(error) = stream.set_nodelay(true) {
             tracing::warn!("cannot set TCP_NODELAY: {error}");
