@@ -51,6 +51,7 @@ CREATE TABLE tafseer_paragraphs (
   paragraph_index INTEGER NOT NULL, -- Zero-based.
   kind TEXT NOT NULL CHECK (kind IN ('heading', 'body', 'quotation')),
   text TEXT NOT NULL,
+  separator TEXT NOT NULL, -- The source's whitespace before this paragraph.
   is_continuation INTEGER NOT NULL,
   PRIMARY KEY (block_id, paragraph_index)
 ) STRICT;
@@ -74,7 +75,10 @@ CREATE TABLE mushaf_lines (
   page INTEGER NOT NULL,
   line_number INTEGER NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('text', 'heading', 'basmala')),
-  text TEXT NOT NULL,
+  text TEXT NOT NULL, -- Of a text line: Hafs words and verse ornaments, separated by U+0020.
+  first_verse_id TEXT NOT NULL, -- The verse of the first word; of other kinds, the next verse.
+  width_em REAL NOT NULL, -- Sum of the words' widths in the Hafs font, without spaces.
+  is_centered INTEGER NOT NULL,
   PRIMARY KEY (page, line_number)
 ) STRICT, WITHOUT ROWID;
 `;

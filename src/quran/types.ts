@@ -47,6 +47,23 @@ export interface TafseerBlock {
 export interface TafseerParagraph {
   kind: 'heading' | 'body' | 'quotation';
   text: string;
-  /** True for the later parts of a long source paragraph that was split at a space. */
+  /** The source's whitespace between the previous paragraph and this one. May be empty. */
+  separator: string;
+  /** True for the later parts of a source paragraph, split at a sentence end or a verse label. */
   isContinuation: boolean;
+}
+
+/** One of the printed lines of a Mushaf page. */
+export interface MushafLine {
+  page: number;
+  /** One-based. */
+  lineNumber: number;
+  kind: 'text' | 'heading' | 'basmala';
+  /** Hafs words and verse ornaments separated by U+0020, or the chapter's name for a heading. */
+  text: string;
+  /** The verse of the first word. For a heading or basmala, the verse that follows it. */
+  firstVerseId: VerseId;
+  /** Sum of the words' widths in the Hafs font, without the spaces between them. */
+  widthEm: number;
+  isCentered: boolean;
 }
