@@ -4,6 +4,7 @@ import type { MushafLine } from '@/quran/types';
 import { CONTENT_SCHEMA } from '@/data/contentSchema';
 
 import { computeSha256 } from './files';
+import { writeSearchIndex } from './search/searchIndex';
 import { buildTableRows, type TableRow } from './tableRows';
 import type { TextContent } from './types';
 
@@ -22,8 +23,7 @@ export async function writeDatabase(
     database.exec(CONTENT_SCHEMA);
     for (const [table, rows] of Object.entries(tableRows)) insertRows(database, table, rows);
 
-    await (await import('node:fs/promises')).writeFile(searchExportPath, '');
-    const searchIndexVersion = '';
+    const searchIndexVersion = writeSearchIndex(database, content, searchExportPath);
 
     const version = computeSha256(JSON.stringify([CONTENT_SCHEMA, tableRows, searchIndexVersion]));
     insertRows(database, 'content_version', [

@@ -1,3 +1,5 @@
+import { SEARCH_SCHEMA } from './searchSchema';
+
 /** Read-only tables, filled by the content build and replaced as a whole by a content update. */
 export const CONTENT_SCHEMA = `
 CREATE TABLE content_version (
@@ -81,4 +83,4 @@ CREATE TABLE mushaf_lines (
   is_centered INTEGER NOT NULL,
   PRIMARY KEY (page, line_number)
 ) STRICT, WITHOUT ROWID;
-`;
+${SEARCH_SCHEMA}`;
