@@ -1,4 +1,6 @@
-export type SqlValue = string | number | null;
+import type { SqlValue } from '@/services/sqlite';
+
+export type { SqlValue };
 
 /** Runs one statement at a time, with positional `?` parameters. */
 export interface SqlExecutor {

@@ -1,0 +1,21 @@
+import { Share } from 'react-native';
+
+import type { Services } from '../services';
+import { expoHaptics } from './expoHaptics';
+import { expoNetwork } from './expoNetwork';
+import { createExpoSqlite } from './expoSqlite';
+
+interface ExpoServicesOptions {
+  apiBaseUrl: string;
+  contentAssetId: number;
+}
+
+export function createExpoServices({ apiBaseUrl, contentAssetId }: ExpoServicesOptions): Services {
+  return {
+    apiBaseUrl,
+    sqlite: createExpoSqlite(contentAssetId),
+    network: expoNetwork,
+    haptics: expoHaptics,
+    shareText: async (message) => void (await Share.share({ message })),
+  };
+}
