@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+
+import { createPreviewServices } from './preview/previewServices';
+import { SingleTabGate } from './preview/SingleTabGate';
+
+// Tests and benchmarks start a server on a free port and hand the page its address.
+const apiBaseUrl = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+if (!apiBaseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the preview was started');
+
+const services = createPreviewServices(apiBaseUrl);
+
+function PreviewApp(): ReactElement {
+  return (
+    <SingleTabGate>
+      <AppRoot services={services} />
+    </SingleTabGate>
+  );
+}
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+export const GENERATED_DIRECTORY = path.join(DEV_DIRECTORY, 'generated');

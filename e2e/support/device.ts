@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+
+/** Call it after the app has loaded. A reload returns to Wi-Fi. */
+export async function simulateMobileData(page: Page, isOnMobileData: boolean): Promise<void> {
+  await page.evaluate((value) => {
+    window.previewIsOnMobileData = value;
+    window.dispatchEvent(new Event('online'));
+  }, isOnMobileData);
+}
+
+/** Reserves the space of a status bar and a home indicator. Call it before `goto`. */
+export async function simulateSafeArea(
+  page: Page,
+  insets: { top: number; bottom: number },
+): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/**
+ * Enlarges all text as a phone's text size setting does. Call it before `goto`.
+ * `useWindowDimensions().fontScale` stays 1, so boxes that the app scales by it keep their size.
+ */
+export async function simulateFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.addInitScript((percentage) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(`body { text-size-adjust: ${percentage}% }`);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, fontScale * 100);
+}
+
+export function readSharedTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.previewSharedTexts ?? []);
+}
+
+export function readHapticCount(page: Page): Promise<number> {
+  return page.evaluate(() => window.previewHapticCount ?? 0);
+}

@@ -1,0 +1,52 @@
+const NODE_TESTS = [
+  '<rootDir>/(bench|content|dev)/**/*.test.ts',
+  '<rootDir>/src/(api|data|quran)/**/*.test.ts',
+  '<rootDir>/src/**/*.node.test.ts',
+];
+
+const sharedOptions = {
+  roots: ['bench', 'content', 'dev', 'src'].map((directory) => `<rootDir>/${directory}`),
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setupCleanup.ts'],
+  testEnvironmentOptions: { globalsCleanup: 'off' },
+};
+
+function createPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [untransformedPackages, ...otherIgnorePatterns] = preset.transformIgnorePatterns;
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)', ...NODE_TESTS.map((glob) => `!${glob}`)],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: [
+      ...sharedOptions.setupFilesAfterEnv,
+      '<rootDir>/dev/testing/setupPhone.ts',
+    ],
+    moduleNameMapper: {
+      ...sharedOptions.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: [
+      untransformedPackages.replace('(?!(', '(?!(@shopify/flash-list|'),
+      ...otherIgnorePatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: NODE_TESTS,
+      transform: { '\\.tsx?$': '<rootDir>/dev/testing/transformTypeScript.js' },
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
