@@ -7,8 +7,9 @@ import { alignWords, groupLayoutWords } from './wordAlignment';
 
 /** Pages 1 and 2 are printed as a centred medallion. */
 const LAST_MEDALLION_PAGE = 2;
-/** A narrower line would need gaps wider than its words to reach both margins. */
-const MINIMUM_JUSTIFIED_WIDTH_EM = 10.5;
+/** From this page on, the print centres the short closing lines of the chapters. */
+const FIRST_PAGE_WITH_SHORT_LINES = 600;
+const MAXIMUM_SHORT_LINE_WIDTH_EM = 10;
 
 type LineVerse = Pick<Verse, 'id' | 'number' | 'arabic' | 'mushafPage'>;
 
@@ -38,8 +39,8 @@ export function buildMushafLines(input: MushafInput): MushafLine[] {
     const text = getLineText(line, firstVerseId);
     const width = splitHafsWords(text).reduce((sum, word) => sum + measureWordWidth(word), 0);
     const widthEm = Math.ceil(width * 1000) / 1000;
-    const isCentered =
-      kind !== 'text' || page <= LAST_MEDALLION_PAGE || widthEm < MINIMUM_JUSTIFIED_WIDTH_EM;
+    const isShort = page >= FIRST_PAGE_WITH_SHORT_LINES && widthEm <= MAXIMUM_SHORT_LINE_WIDTH_EM;
+    const isCentered = kind !== 'text' || page <= LAST_MEDALLION_PAGE || isShort;
     return { page, lineNumber, kind, text, firstVerseId, widthEm, isCentered };
   });
   assertLinesJoinToVerses(lines, verses);

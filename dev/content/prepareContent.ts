@@ -89,7 +89,8 @@ async function runScript(scriptPath: string): Promise<number | null> {
   const child = spawn(process.execPath, ['--import', 'tsx', scriptPath], {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, CONTENT_MIRROR_DIRECTORY: getMirrorDirectory() },
-    stdio: ['ignore', 'inherit', 'inherit'],
+    // Standard output belongs to the caller, which may print results there.
+    stdio: ['ignore', process.stderr, 'inherit'],
   });
   await once(child, 'exit');
   return child.exitCode;
