@@ -1,5 +1,7 @@
+import { createExpoAudioPlayer } from '@/services/expo/expoAudioPlayer';
 import type { Services } from '@/services/services';
 
+import { previewFileStorage } from './previewFileStorage';
 import { previewHaptics } from './previewHaptics';
 import { previewNetwork } from './previewNetwork';
 import { showShareDialog } from './previewShare';
@@ -10,6 +12,9 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     apiBaseUrl,
     sqlite: createPreviewSqlite(),
     network: previewNetwork,
+    fileStorage: previewFileStorage,
+    // expo-audio plays in a browser too, so the preview runs the phone's adapter.
+    audioPlayer: createExpoAudioPlayer(),
     haptics: previewHaptics,
     shareText: showShareDialog,
   };

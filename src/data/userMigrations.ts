@@ -58,7 +58,7 @@ CREATE TABLE audio_downloads (
   state TEXT NOT NULL CHECK (state IN ('queued', 'downloading', 'done', 'failed')),
   bytes_total INTEGER NOT NULL,
   bytes_done INTEGER NOT NULL,
-  local_path TEXT,
+  local_path TEXT NOT NULL,
   checksum TEXT NOT NULL,
   error TEXT,
   allow_cellular INTEGER NOT NULL,

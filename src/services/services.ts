@@ -1,3 +1,5 @@
+import type { AudioPlayer } from './audioPlayer';
+import type { FileStorage } from './fileStorage';
 import type { SqliteService } from './sqlite';
 
 export type NetworkType = 'wifi' | 'cellular' | 'none';
@@ -18,6 +20,8 @@ export interface Services {
   apiBaseUrl: string;
   sqlite: SqliteService;
   network: NetworkService;
+  fileStorage: FileStorage;
+  audioPlayer: AudioPlayer;
   haptics: HapticsService;
   /** Opens the system share sheet. Resolves also when the user cancels it. */
   shareText(text: string): Promise<void>;

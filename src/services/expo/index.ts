@@ -1,6 +1,8 @@
 import { Share } from 'react-native';
 
 import type { Services } from '../services';
+import { createExpoAudioPlayer } from './expoAudioPlayer';
+import { expoFileStorage } from './expoFileStorage';
 import { expoHaptics } from './expoHaptics';
 import { expoNetwork } from './expoNetwork';
 import { createExpoSqlite } from './expoSqlite';
@@ -15,6 +17,8 @@ export function createExpoServices({ apiBaseUrl, contentAssetId }: ExpoServicesO
     apiBaseUrl,
     sqlite: createExpoSqlite(contentAssetId),
     network: expoNetwork,
+    fileStorage: expoFileStorage,
+    audioPlayer: createExpoAudioPlayer(),
     haptics: expoHaptics,
     shareText: async (message) => void (await Share.share({ message })),
   };
