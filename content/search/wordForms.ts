@@ -18,17 +18,23 @@ export function buildWordForms(documents: SearchDocument[]): Record<FormLanguage
 }
 
 function buildArabicForms(documents: SearchDocument[]): WordForms {
+  const paragraphs = documents.flatMap((document) => document.paragraphs);
+  const ordinaryWords = new Set(paragraphs.flatMap(({ spellings }) => spellings[0] ?? []));
   const wordForms: WordForms = new Map();
-  for (const { words, spellings } of documents.flatMap(({ paragraphs }) => paragraphs)) {
+  for (const { words, spellings } of paragraphs) {
     words.forEach((hafsWord, wordIndex) => {
+      const [ordinary = '', uthmani = ''] = spellings.map((spelling) => spelling[wordIndex]);
+      const [firstToken = ''] = splitTokens(ordinary);
+      addForms(wordForms, firstToken, stripParticles(firstToken, hafsWord));
+
+      // Forms belong to a token wherever it occurs, and the Uthmani قل can be the ordinary قال.
+      if (uthmani !== ordinary && ordinaryWords.has(uthmani)) return;
+      addForms(wordForms, uthmani, stripParticles(uthmani, hafsWord));
+
       // People often write the alef that both spellings omit: رحمان for رحمن.
-      const tokenWithAlefs = normalizeText(hafsWord.replace(DAGGER_ALEF, 'ا'));
-      const formsWithAlefs = [tokenWithAlefs, ...stripParticles(tokenWithAlefs, hafsWord)];
-      for (const spelling of spellings) {
-        const [token, ...laterTokens] = splitTokens(spelling[wordIndex] ?? '');
-        if (token === undefined) continue;
-        addForms(wordForms, token, stripParticles(token, hafsWord));
-        if (laterTokens.length === 0) addForms(wordForms, token, formsWithAlefs);
+      const withAlefs = normalizeText(hafsWord.replace(DAGGER_ALEF, 'ا'));
+      if (withAlefs !== ordinary) {
+        addForms(wordForms, uthmani, [withAlefs, ...stripParticles(withAlefs, hafsWord)]);
       }
     });
   }
