@@ -9,5 +9,12 @@ import type { Services } from '@/services/services';
 
 /** Fills the stores that the first screen needs. */
 export async function loadUserState(database: Database, services: Services): Promise<void> {
-  await Promise.all([loadAudio(database, services), loadBookmarks(database), loadNotes(database)]);
+  await Promise.all([
+    loadAudio(database, services),
+    loadChapters(database),
+    loadSettings(database),
+    loadLastPosition(database),
+    loadBookmarks(database),
+    loadNotes(database),
+  ]);
 }
