@@ -13,6 +13,10 @@ export function setDockedBarHeight(height: number): void {
   useDockedBarStore.setState({ height });
 }
 
+export function useDockedBarHeight(): number {
+  return useDockedBarStore((state) => state.height);
+}
+
 /** The distance from the window's bottom edge to the lowest free position for a floating bar. */
 export function useBarOffset(hasTabBar: boolean): number {
   const safeOffset = Math.max(useSafeAreaInsets().bottom, GUTTER);
@@ -21,5 +25,5 @@ export function useBarOffset(hasTabBar: boolean): number {
 
 /** The height at the screen's bottom that the system, the tab bar and the docked bar cover. */
 export function useBottomInset(): number {
-  return useBarOffset(use(HasTabBarContext)) + useDockedBarStore((state) => state.height);
+  return useBarOffset(use(HasTabBarContext)) + useDockedBarHeight();
 }
