@@ -6,6 +6,13 @@
 
 type Replacement = [pattern: RegExp, replacement: string];
 
+/** The source has ee and oo in the names of the disjoined letters, and o for u after a hamza. */
+const IRREGULAR_VOWELS: Replacement[] = [
+  [/ee/g, 'ī'],
+  [/oo/g, 'ū'],
+  [/o/g, 'u'],
+];
+
 /** Marks the letters that connected or paused recitation drops, by writing them in uppercase. */
 const OPTIONAL_LETTER_RULES: Replacement[] = [
   // Ta marbuta is read as t, as h or not at all.
@@ -40,6 +47,7 @@ const TRANSLITERATION_LETTERS: Replacement[] = [
 const CONSONANT_PAIR_RULES: Replacement[] = [
   // `reducePhoneticQuery` reads these pairs as digraphs, which drops their second letter.
   [/([tdvszkg])h/g, '$1H'],
+  [/([tdvszkg])x/g, '$1X'],
   [/([dv])l/g, '$1L'],
   [/si(?=[auAU])/g, 'sI'],
   // Assimilation inside a word.
@@ -78,10 +86,10 @@ const QUERY_SPELLINGS: Replacement[] = [
   [/c/g, 'j'],
   [/v/g, 'w'],
   // Digraphs.
-  [/ng(?![aeiouh])/g, 'n'],
+  [/ng(?!h)/g, 'q'],
   [/t+[hs]/g, 'c'],
   [/d+zh?|zh/g, 'z'],
-  [/d+(hl|h|l)(?!l)/g, 'v'],
+  [/d+[hl]/g, 'v'],
   [/k+h/g, 'x'],
   [/s[hy]/g, 's'],
   [/gh/g, 'g'],
@@ -116,8 +124,7 @@ function collapseRepeatedLetters(word: string): string {
 }
 
 function buildWordKey(transliteration: string): string {
-  // The source spells long vowels as ee and oo in the names of the disjoined letters.
-  const word = transliteration.toLowerCase().replace(/ee/g, 'ī').replace(/oo/g, 'ū');
+  const word = applyReplacements(transliteration.toLowerCase(), IRREGULAR_VOWELS);
   const markedWord = applyReplacements(markCaseEnding(word), OPTIONAL_LETTER_RULES);
   const letters = collapseRepeatedLetters(applyReplacements(markedWord, TRANSLITERATION_LETTERS));
   return applyReplacements(letters, CONSONANT_PAIR_RULES);
@@ -137,7 +144,8 @@ export function buildPhoneticKey(wordTransliterations: string[]): string {
 
 /**
  * Returns the sounds of a Latin spelling as lowercase letters with no spaces, or '' when `text` has
- * no Latin letter. `c`, `v`, `e`, `o` and `p` are ambiguous and match several letters of a key.
+ * no Latin letter. Some are ambiguous and match several letters of a key: `c`, `v`, `e`, `o`, `p`,
+ * and `q`, which is "ng": n and g, a nasal n, or an ayn in Javanese spelling.
  */
 export function reducePhoneticQuery(text: string): string {
   const decomposedText = text.normalize('NFKD').toLowerCase();
