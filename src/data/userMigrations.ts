@@ -42,15 +42,17 @@ CREATE TABLE page_bookmarks (
 CREATE TABLE notes (
   id TEXT PRIMARY KEY,
   verse_id TEXT NOT NULL UNIQUE,
-  body TEXT NOT NULL,
   created_at INTEGER NOT NULL,
-  updated_at INTEGER NOT NULL
+  updated_at INTEGER NOT NULL,
+  body TEXT NOT NULL,
+  filter_text TEXT NOT NULL -- The body in the form that the Notes filter compares.
 ) STRICT;
 
 CREATE TABLE note_drafts (
   verse_id TEXT PRIMARY KEY,
+  updated_at INTEGER NOT NULL,
   body TEXT NOT NULL,
-  updated_at INTEGER NOT NULL
+  filter_text TEXT NOT NULL
 ) STRICT;
 
 CREATE TABLE audio_downloads (

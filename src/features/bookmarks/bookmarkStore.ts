@@ -85,3 +85,13 @@ function handleBookmarkDeleted(database: Database, bookmark: Bookmark): void {
 function getBookmarkKey(bookmark: Bookmark): BookmarkKey {
   return bookmark.kind === 'verse' ? bookmark.verseId : bookmark.page;
 }
+
+/** Returns the bookmarks of one kind, newest first. The order does not depend on insertion order. */
+export function listBookmarks(
+  bookmarks: BookmarkState['bookmarks'],
+  kind: Bookmark['kind'],
+): Bookmark[] {
+  return [...bookmarks.values()]
+    .filter((bookmark) => bookmark.kind === kind)
+    .sort((left, right) => right.createdAt - left.createdAt || (left.id < right.id ? -1 : 1));
+}

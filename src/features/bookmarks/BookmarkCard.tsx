@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { TouchableCard } from '@/components/Card';
+import { EntryHeading } from '@/components/EntryHeading';
+import { IconButton } from '@/components/IconButton';
+import type { Bookmark } from '@/data/bookmarks';
+import { useDatabase } from '@/data/DatabaseContext';
+import { LIST_GAP } from '@/theme/tokens';
+
+import { removeBookmark } from './bookmarkStore';
+import { SwipeToDelete } from './SwipeToDelete';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete bookmark' }];
+
+interface BookmarkCardProps {
+  bookmark: Bookmark;
+  href: string;
+  name: string;
+  number: string;
+  detail: string;
+  arabic: string;
+  /** Shows a delete button beside the card. */
+  isEditing: boolean;
+  /** The line below the Arabic. */
+  children: ReactNode;
+}
+
+export function BookmarkCard({
+  bookmark,
+  href,
+  name,
+  number,
+  detail,
+  arabic,
+  isEditing,
+  children,
+}: BookmarkCardProps): ReactElement {
+  const database = useDatabase();
+  const deleteBookmark = (): Promise<void> => removeBookmark(database, bookmark);
+  return (
+    <View style={styles.row}>
+      <View style={styles.cardColumn}>
+        <SwipeToDelete itemId={bookmark.id} onDelete={deleteBookmark}>
+          <TouchableCard
+            aria-label={`${name} ${number}, ${detail}`}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={() => void deleteBookmark()}
+            onPress={() => router.push(href)}
+            style={styles.card}
+          >
+            <EntryHeading name={name} number={number} detail={detail} />
+            <AppText variant="quran" fontSize={22} numberOfLines={1}>
+              {arabic}
+            </AppText>
+            {children}
+          </TouchableCard>
+        </SwipeToDelete>
+      </View>
+      {isEditing && (
+        <IconButton
+          label={`Delete bookmark ${name} ${number}`}
+          glyph={Trash}
+          color="error"
+          onPress={() => void deleteBookmark()}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginBottom: LIST_GAP, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  cardColumn: { flex: 1 },
+  card: { paddingVertical: 12 },
+});

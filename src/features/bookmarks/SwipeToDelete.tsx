@@ -1,0 +1,97 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
+import { useTheme } from '@/theme/ThemeContext';
+import { COMPACT_MAX_FONT_SCALE, DURATIONS_MS, LIST_GAP, RADII } from '@/theme/tokens';
+
+const ACTIVATION_DISTANCE = 12;
+const ACTION_WIDTH = 84;
+/** A release deletes once the whole action is uncovered. */
+const DELETE_DISTANCE = ACTION_WIDTH + LIST_GAP;
+const SLIDE_ANIMATION = { duration: DURATIONS_MS.exit };
+
+interface SwipeToDeleteProps {
+  /** Identifies the content, so that a recycled row starts at rest. */
+  itemId: string;
+  /** If the item still exists when this resolves, the row slides back. */
+  onDelete: () => Promise<void>;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const { colors } = useTheme();
+  const windowWidth = useWindowDimensions().width;
+  const distance = useSharedValue(0);
+
+  useLayoutEffect(() => distance.set(0), [distance, itemId]);
+
+  function deleteItem(): void {
+    void onDelete().then(() => distance.set(withTiming(0, SLIDE_ANIMATION)));
+  }
+
+  const swipeGesture = usePanGesture({
+    testID: `swipe-${itemId}`,
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      distance.set(Math.max(-translationX, 0));
+    },
+    onDeactivate: ({ canceled }) => {
+      'worklet';
+      if (canceled || distance.get() < DELETE_DISTANCE) {
+        distance.set(withTiming(0, SLIDE_ANIMATION));
+        return;
+      }
+      distance.set(
+        withTiming(windowWidth, SLIDE_ANIMATION, (isFinished) => {
+          if (isFinished) scheduleOnRN(deleteItem);
+        }),
+      );
+    },
+  });
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -distance.get() }] }));
+  const actionStyle = useAnimatedStyle(() => ({
+    width: Math.max(distance.get() - LIST_GAP, 0),
+    opacity: distance.get() < DELETE_DISTANCE ? 0.6 : 1,
+  }));
+
+  return (
+    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <View>
+        <Animated.View
+          aria-hidden
+          style={[styles.action, { backgroundColor: colors.errorFill }, actionStyle]}
+        >
+          <View style={styles.actionLabel}>
+            <Icon glyph={Trash} color="onErrorFill" size={20} />
+            <AppText variant="caption" color="onErrorFill" maxFontScale={COMPACT_MAX_FONT_SCALE}>
+              Delete
+            </AppText>
+          </View>
+        </Animated.View>
+        <Animated.View style={contentStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    borderRadius: RADII.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  actionLabel: { width: ACTION_WIDTH, alignItems: 'center', gap: 4 },
+});

@@ -1,0 +1,72 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { formatDay } from '@/components/formatDay';
+import { TranslationExcerpt } from '@/components/TranslationExcerpt';
+import type { PageBookmark, VerseBookmark } from '@/data/bookmarks';
+import { formatReference, getChapter } from '@/data/chapters';
+import { useDatabase } from '@/data/DatabaseContext';
+import { useVerse } from '@/data/useVerse';
+import { selectPageVerses } from '@/data/verses';
+import { getMushafHref, getReaderHref } from '@/features/navigation/hrefs';
+import { getVerseReference } from '@/quran/references';
+import { getTranslation, SECTION_SHORT_TITLES } from '@/quran/sections';
+
+import { BookmarkCard } from './BookmarkCard';
+
+/** Holds a line's height while its text loads. Each row reads its own, so any list opens at once. */
+const BLANK_LINE = '\u00a0';
+
+interface RowProps<Entry> {
+  bookmark: Entry;
+  isEditing: boolean;
+}
+
+export function VerseBookmarkRow({ bookmark, isEditing }: RowProps<VerseBookmark>): ReactElement {
+  const { verseId, section, createdAt } = bookmark;
+  const reference = getVerseReference(verseId);
+  const verse = useVerse(verseId).data;
+  return (
+    <BookmarkCard
+      bookmark={bookmark}
+      href={getReaderHref(section, reference)}
+      name={getChapter(reference.chapter).nameLatin}
+      number={verseId}
+      detail={`${SECTION_SHORT_TITLES[section]} · ${formatDay(createdAt)}`}
+      arabic={verse?.arabic ?? BLANK_LINE}
+      isEditing={isEditing}
+    >
+      <TranslationExcerpt
+        language={section}
+        text={verse ? getTranslation(verse, section) : BLANK_LINE}
+      />
+    </BookmarkCard>
+  );
+}
+
+export function PageBookmarkRow({ bookmark, isEditing }: RowProps<PageBookmark>): ReactElement {
+  const { page, createdAt } = bookmark;
+  const database = useDatabase();
+  const firstVerse = useQuery({
+    queryKey: ['pageVerses', page],
+    queryFn: () => selectPageVerses(database, page),
+  }).data?.[0];
+  return (
+    <BookmarkCard
+      bookmark={bookmark}
+      href={getMushafHref(page)}
+      name="Page"
+      number={String(page)}
+      detail={formatDay(createdAt)}
+      arabic={firstVerse?.arabic ?? BLANK_LINE}
+      isEditing={isEditing}
+    >
+      <AppText variant="caption" fontSize={13.5} color="secondaryText" numberOfLines={1}>
+        {firstVerse
+          ? `Juz ${firstVerse.juz} · Starts at ${formatReference(firstVerse)}`
+          : BLANK_LINE}
+      </AppText>
+    </BookmarkCard>
+  );
+}

@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useBottomInset } from '@/components/bottomInset';
+import { HeaderBar } from '@/components/HeaderBar';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { EmptyState, ErrorState, LoadingState } from '@/components/states';
+import { useKeyboardHeight } from '@/components/useKeyboardHeight';
+import { goBack } from '@/features/navigation/goBack';
+import { getChaptersHref } from '@/features/navigation/hrefs';
+import { useSettings } from '@/features/preferences/settingsStore';
+import { GUTTER, LIST_GAP } from '@/theme/tokens';
+
+import { NoteRow } from './NoteRow';
+import { useNoteList, type NoteList } from './useNoteList';
+
+export function NotesScreen(): ReactElement {
+  const [filter, setFilter] = useState('');
+  const { data: list, isError, refetch } = useNoteList(filter);
+  const defaultLanguage = useSettings((settings) => settings.defaultLanguage);
+  const keyboardHeight = useKeyboardHeight();
+
+  function renderBody(): ReactElement {
+    if (isError) {
+      return <ErrorState message="Your notes couldn’t be read." onRetry={() => void refetch()} />;
+    }
+    if (!list) return <LoadingState />;
+    if (list.totalCount === 0) {
+      return (
+        <EmptyState
+          glyph={NotebookPen}
+          message="No notes yet. Long-press a verse and choose Add note."
+          action={{
+            label: 'Start reading',
+            onPress: () => router.dismissTo(getChaptersHref(defaultLanguage)),
+          }}
+        />
+      );
+    }
+    if (list.notes.length === 0) {
+      return (
+        <EmptyState
+          glyph={SearchX}
+          title="No matching notes"
+          message="Try another word, a chapter’s name, or a verse such as 2:255."
+          action={{ label: 'Show all notes', onPress: () => setFilter('') }}
+        />
+      );
+    }
+    // The key returns the list to its top when the filter changes.
+    return <NoteRows key={list.filter} list={list} />;
+  }
+
+  return (
+    <Screen>
+      <HeaderBar title="Notes" subtitle={list ? formatNoteCount(list) : ''} onBack={goBack} />
+      {list?.totalCount !== 0 && (
+        <SearchField
+          label="Filter by text or verse"
+          value={filter}
+          onChangeText={setFilter}
+          style={styles.field}
+        />
+      )}
+      <View style={[styles.body, { marginBottom: keyboardHeight }]}>{renderBody()}</View>
+    </Screen>
+  );
+}
+
+const NoteRows = memo(function NoteRows({ list }: { list: NoteList }): ReactElement {
+  const paddingBottom = useBottomInset() + GUTTER;
+  return (
+    <FlashList
+      data={list.notes}
+      keyExtractor={(note) => note.verseId}
+      renderItem={({ item }) => <NoteRow note={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+    />
+  );
+});
+
+function formatNoteCount({ notes, totalCount }: NoteList): string {
+  if (totalCount === 0) return '';
+  const total = `${totalCount.toLocaleString('en-US')} ${totalCount === 1 ? 'note' : 'notes'}`;
+  return notes.length === totalCount
+    ? total
+    : `${notes.length.toLocaleString('en-US')} of ${total}`;
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: GUTTER, marginBottom: LIST_GAP },
+  body: { flex: 1 },
+});
