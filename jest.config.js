@@ -1,11 +1,11 @@
 const NODE_TESTS = [
-  '<rootDir>/(bench|content|dev)/**/*.test.ts',
+  '<rootDir>/(bench|content|dev|scripts)/**/*.test.ts',
   '<rootDir>/src/(api|data|quran)/**/*.test.ts',
   '<rootDir>/src/**/*.node.test.ts',
 ];
 
 const sharedOptions = {
-  roots: ['bench', 'content', 'dev', 'src'].map((directory) => `<rootDir>/${directory}`),
+  roots: ['bench', 'content', 'dev', 'scripts', 'src'].map((directory) => `<rootDir>/${directory}`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setupCleanup.ts'],
   testEnvironmentOptions: { globalsCleanup: 'off' },

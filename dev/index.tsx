@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 
 import { AppRoot } from '@/AppRoot';
 
+import { overrideFontScale } from './preview/previewFontScale';
 import { createPreviewServices } from './preview/previewServices';
 import { SingleTabGate } from './preview/SingleTabGate';
 
 // Tests and benchmarks start a server on a free port and hand the page its address.
 const apiBaseUrl = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 if (!apiBaseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the preview was started');
+
+if (window.previewFontScale) overrideFontScale(window.previewFontScale);
 
 const services = createPreviewServices(apiBaseUrl);
 

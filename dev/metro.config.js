@@ -1,11 +1,10 @@
-const path = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
+
+const phoneConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 
-config.watchFolders = ['src', 'assets', 'node_modules'].map((directory) =>
-  path.join(__dirname, '..', directory),
-);
+config.watchFolders = [phoneConfig.projectRoot];
+config.resolver.blockList = phoneConfig.resolver.blockList;
 
 module.exports = config;

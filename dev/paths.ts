@@ -1,5 +1,4 @@
 import path from 'node:path';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+export const DEV_DIRECTORY = __dirname;
 export const GENERATED_DIRECTORY = path.join(DEV_DIRECTORY, 'generated');

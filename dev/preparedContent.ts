@@ -1,13 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { PreparedContent } from './content/prepareContent';
 import { GENERATED_DIRECTORY } from './paths';
-
-export interface PreparedContent {
-  databasePath: string;
-  searchExportPath: string;
-  isStandIn: boolean;
-}
 
 const RECORD_PATH = path.join(GENERATED_DIRECTORY, 'preparedContent.json');
 
@@ -19,7 +14,7 @@ export function writePreparedContent(content: PreparedContent): void {
 
 export function readPreparedContent(): PreparedContent {
   if (!existsSync(RECORD_PATH)) {
-    throw new Error(`${RECORD_PATH} is missing. Run "npm test" or "npm run dev" once to write it.`);
+    throw new Error(`${RECORD_PATH} is missing. "npm run test:app" writes it.`);
   }
   return JSON.parse(readFileSync(RECORD_PATH, 'utf8')) as PreparedContent;
 }

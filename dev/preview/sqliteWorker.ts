@@ -3,6 +3,9 @@ import { expose } from 'comlink';
 
 import type { SqlValue } from '@/services/sqlite';
 
+// sqlite-wasm warns that its other OPFS driver, which the preview does not use, needs HTTP headers.
+Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
+
 const sqlitePromise = initializeSqlite();
 let poolPromise: Promise<SAHPoolUtil> | undefined;
 const connections = new Map<string, Database>();

@@ -17,16 +17,9 @@ export async function simulateSafeArea(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-/**
- * Enlarges all text as a phone's text size setting does. Call it before `goto`.
- * `useWindowDimensions().fontScale` stays 1, so boxes that the app scales by it keep their size.
- */
+/** Sets the phone's text size, where 1 is the default. Call it before `goto`. */
 export async function simulateFontScale(page: Page, fontScale: number): Promise<void> {
-  await page.addInitScript((percentage) => {
-    const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync(`body { text-size-adjust: ${percentage}% }`);
-    document.adoptedStyleSheets.push(styleSheet);
-  }, fontScale * 100);
+  await page.addInitScript(`window.previewFontScale = ${fontScale}`);
 }
 
 export function readSharedTexts(page: Page): Promise<string[]> {

@@ -1,0 +1,5 @@
+import { prepareContent } from '../content/prepareContent';
+import { runMain } from '../launcher/processes';
+import { writePreparedContent } from '../preparedContent';
+
+runMain(async () => writePreparedContent(await prepareContent()));
