@@ -61,12 +61,12 @@ export function ChipGroup<Value extends string>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', gap: 7, paddingHorizontal: GUTTER },
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER },
   target: { minHeight: TOUCH_TARGET, paddingVertical: 4 },
   chip: {
     flexGrow: 1,
     minWidth: TOUCH_TARGET,
-    paddingHorizontal: 11,
+    paddingHorizontal: 10,
     borderRadius: RADII.chip,
     borderWidth: 1,
     alignItems: 'center',

@@ -8,7 +8,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { useBarOffset } from '@/components/bottomInset';
+import { useBarOffset, useDockedBarHeight } from '@/components/bottomInset';
+import { BottomFade } from '@/components/BottomFade';
 import { FloatingSlot } from '@/components/FloatingSlot';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -26,39 +27,43 @@ export const TABS = [
 export function TabBar({ state, emitter, navigateToTab }: BottomTabBarProps): ReactElement {
   const barStyle = useBarStyle();
   const bottom = useBarOffset(false);
+  const dockedBarHeight = useDockedBarHeight();
   return (
-    <FloatingSlot bottom={bottom}>
-      <View role="tablist" aria-label="Main" style={[barStyle, styles.bar]}>
-        {state.routes.map((route, index) => {
-          const tab = TABS.find(({ routeName }) => routeName === route.name);
-          if (!tab) return null;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'secondaryText';
-          return (
-            <Touchable
-              key={route.name}
-              role="tab"
-              aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => {
-                emitter.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-                if (!isSelected) navigateToTab(route.key);
-              }}
-            >
-              <Icon glyph={tab.glyph} color={color} />
-              <AppText
-                variant="tabLabel"
-                color={color}
-                numberOfLines={1}
-                style={isSelected && styles.selectedLabel}
+    <>
+      <BottomFade height={bottom + TAB_BAR_HEIGHT + dockedBarHeight} />
+      <FloatingSlot bottom={bottom}>
+        <View role="tablist" aria-label="Main" style={[barStyle, styles.bar]}>
+          {state.routes.map((route, index) => {
+            const tab = TABS.find(({ routeName }) => routeName === route.name);
+            if (!tab) return null;
+            const isSelected = index === state.index;
+            const color = isSelected ? 'accent' : 'secondaryText';
+            return (
+              <Touchable
+                key={route.name}
+                role="tab"
+                aria-selected={isSelected}
+                style={styles.tab}
+                onPress={() => {
+                  emitter.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+                  if (!isSelected) navigateToTab(route.key);
+                }}
               >
-                {tab.label}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
-    </FloatingSlot>
+                <Icon glyph={tab.glyph} color={color} />
+                <AppText
+                  variant="tabLabel"
+                  color={color}
+                  numberOfLines={1}
+                  style={isSelected && styles.selectedLabel}
+                >
+                  {tab.label}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
+      </FloatingSlot>
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { setDockedBarHeight, useBarOffset, useDockedBarHeight } from '@/components/bottomInset';
+import { BottomFade } from '@/components/BottomFade';
 import { FloatingSlot } from '@/components/FloatingSlot';
 import { ToastHost } from '@/components/ToastHost';
 import { useKeyboardHeight } from '@/components/useKeyboardHeight';
@@ -10,12 +11,13 @@ import { MiniPlayer } from '@/features/audio/MiniPlayer';
 import { useIsPlayerOpen } from '@/features/audio/usePlayback';
 import { LIST_GAP } from '@/theme/tokens';
 
-function useCurrentBarOffset(): number {
-  return useBarOffset(useSegments()[0] === '(tabs)');
+function useIsTabScreen(): boolean {
+  return useSegments()[0] === '(tabs)';
 }
 
 export function DockedPlayer(): ReactElement | null {
-  const bottom = useCurrentBarOffset();
+  const isTabScreen = useIsTabScreen();
+  const bottom = useBarOffset(isTabScreen);
   const isPlayerOpen = useIsPlayerOpen();
   const [playerHeight, setPlayerHeight] = useState(0);
 
@@ -25,15 +27,18 @@ export function DockedPlayer(): ReactElement | null {
 
   if (!isPlayerOpen) return null;
   return (
-    <FloatingSlot bottom={bottom}>
-      <View onLayout={(event) => setPlayerHeight(event.nativeEvent.layout.height)}>
-        <MiniPlayer />
-      </View>
-    </FloatingSlot>
+    <>
+      {!isTabScreen && <BottomFade height={bottom + playerHeight} />}
+      <FloatingSlot bottom={bottom}>
+        <View onLayout={(event) => setPlayerHeight(event.nativeEvent.layout.height)}>
+          <MiniPlayer />
+        </View>
+      </FloatingSlot>
+    </>
   );
 }
 
 export function DockedToast(): ReactElement {
-  const barsHeight = useCurrentBarOffset() + useDockedBarHeight();
+  const barsHeight = useBarOffset(useIsTabScreen()) + useDockedBarHeight();
   return <ToastHost bottom={Math.max(barsHeight, useKeyboardHeight() + LIST_GAP)} />;
 }
