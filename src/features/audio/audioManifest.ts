@@ -4,7 +4,7 @@ import { fetchAudioManifest } from '@/api/audioClient';
 import { replaceAudioFiles, selectAudioFiles, type AudioFile } from '@/data/audioManifest';
 import type { Database } from '@/data/database';
 import { HttpStatusError } from '@/services/fileStorage';
-import type { Services } from '@/services/services';
+import type { NetworkService } from '@/services/services';
 
 import { AudioError } from './audioError';
 
@@ -28,7 +28,7 @@ export class AudioManifest {
 
   constructor(
     private readonly database: Database,
-    private readonly services: Pick<Services, 'apiBaseUrl' | 'network'>,
+    private readonly services: { apiBaseUrl: string; network: Pick<NetworkService, 'getType'> },
   ) {}
 
   async load(): Promise<void> {

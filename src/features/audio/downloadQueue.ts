@@ -98,8 +98,8 @@ export class DownloadQueue {
   /** Cancels the chapters' transfers, and deletes their files and records. */
   remove(chapters: number[]): Promise<void> {
     return this.runCommand(async () => {
-      for (const chapter of chapters) await this.stopTransfer(chapter);
       for (const chapter of chapters) {
+        await this.stopTransfer(chapter);
         const download = this.getDownload(chapter);
         if (!download) continue;
         await deleteTransferFiles(this.dependencies.fileStorage, download.localPath);
@@ -131,6 +131,12 @@ export class DownloadQueue {
         await this.stopTransfer(chapter);
       }
     }
+    // A stopped transfer that was not deleted waits in the queue again.
+    for (const { chapter, state } of this.store.getState().downloads.values()) {
+      if (state === 'downloading' && !this.transfers.has(chapter)) {
+        await this.recordOutcome(chapter, REQUEUED);
+      }
+    }
     for (const { chapter } of listStartable(this.store.getState().downloads, connection)) {
       const hasFreeSlot = this.transfers.size < MAX_TRANSFER_COUNT;
       if (hasFreeSlot && !this.transfers.has(chapter)) this.startTransfer(chapter);
@@ -146,7 +152,7 @@ export class DownloadQueue {
     this.transfers.set(chapter, { abort: () => controller.abort(), ended });
   }
 
-  /** Resolves when the transfer has stopped writing and its download is `queued` again. */
+  /** Resolves when the transfer has stopped writing. */
   private async stopTransfer(chapter: number): Promise<void> {
     const transfer = this.transfers.get(chapter);
     transfer?.abort();
@@ -154,18 +160,17 @@ export class DownloadQueue {
   }
 
   private async runTransfer(chapter: number, signal: AbortSignal): Promise<void> {
-    const { fileStorage, foreground, onFailure } = this.dependencies;
-    const { localPath } = await this.recordChange(chapter, { state: 'downloading' });
+    const { foreground, onFailure } = this.dependencies;
+    await this.recordChange(chapter, { state: 'downloading' });
     let outcome: Outcome = { state: 'done', error: null };
     try {
       await foreground.retryIfSuspended(() => this.downloadChapter(chapter, signal), signal);
     } catch (error) {
       // Leaving Wi-Fi can break a request before the system reports the switch to mobile data.
-      const mustRequeue = signal.aborted || (await this.mustWaitForWifi(chapter));
-      outcome = mustRequeue ? REQUEUED : { state: 'failed', error: getFailure(error) };
+      if (signal.aborted || (await this.mustWaitForWifi(chapter))) return;
+      outcome = { state: 'failed', error: getFailure(error) };
     }
-    const bytesDone = await fileStorage.getFileSize(localPath);
-    await this.recordChange(chapter, { ...outcome, bytesDone });
+    await this.recordOutcome(chapter, outcome);
     if (outcome.error) onFailure(chapter, outcome.error);
   }
 
@@ -196,18 +201,20 @@ export class DownloadQueue {
     return needsCellularConsent(await this.dependencies.getConnection(), this.getDownload(chapter));
   }
 
+  private async recordOutcome(chapter: number, outcome: Outcome): Promise<void> {
+    const { localPath } = this.requireDownload(chapter);
+    const bytesDone = await this.dependencies.fileStorage.getFileSize(localPath);
+    await this.recordChange(chapter, { ...outcome, bytesDone });
+  }
+
   /**
    * Shows a transfer's change even when a full disk refuses the write. The row then stays
    * `queued` or `downloading`, and the next launch continues from the file.
    */
-  private async recordChange(
-    chapter: number,
-    change: Partial<AudioDownload>,
-  ): Promise<AudioDownload> {
+  private async recordChange(chapter: number, change: Partial<AudioDownload>): Promise<void> {
     const download = { ...this.requireDownload(chapter), ...change };
     this.setDownload(download);
     await saveAudioDownload(this.dependencies.database, download).catch(() => undefined);
-    return download;
   }
 
   private async saveDownload(download: AudioDownload): Promise<void> {

@@ -100,6 +100,8 @@ async function transferSegment(transfer: Transfer, start: number): Promise<numbe
  */
 export async function transferFile(transfer: Transfer): Promise<void> {
   const { fileStorage, localPath } = transfer;
+  // Termination can leave a segment behind.
+  await fileStorage.deleteFile(getSegmentPath(localPath));
   let bytesDone = await fileStorage.getFileSize(localPath);
   while (bytesDone < transfer.bytesTotal) {
     await transfer.beforeRequest(bytesDone);
