@@ -1,13 +1,12 @@
 import { createInterface } from 'node:readline';
 
-import { createDatabase } from '@/data/createDatabase';
 import type { SqlExecutor } from '@/data/database';
 import { searchContent } from '@/features/search/searchContent';
 import { parseSearchQuery } from '@/features/search/searchQuery';
 
 import { prepareContent } from '../content/prepareContent';
-import { openLibsqlConnection } from '../testing/libsqlSqlite';
 import { parseBatchRequest, type BatchResult } from './batchFormat';
+import { openContentDatabase } from './contentDatabase';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8080';
 
@@ -41,7 +40,7 @@ async function runSearch(database: SqlExecutor, line: string): Promise<BatchResu
 /** Prints one line for each non-blank input line, in order. A line that fails gets an `error`. */
 async function main(): Promise<void> {
   const { databasePath } = await prepareContent();
-  const database = createDatabase(openLibsqlConnection(databasePath));
+  const database = openContentDatabase(databasePath);
   for await (const line of createInterface({ input: process.stdin })) {
     if (line.trim() === '') continue;
     const result = await runSearch(database, line).catch((error: Error): BatchResult => {
