@@ -18,8 +18,8 @@ const USER_ROWS = {
   last_position: [1, 'tafseerUr', '7:103', null, 12, 1000],
   verse_bookmarks: ['verse-bookmark-id', '2:255', 'en', 1000],
   page_bookmarks: ['page-bookmark-id', 50, 1000],
-  notes: ['note-id', '2:255', 'یاد رکھیں', 1000, 2000],
-  note_drafts: ['1:1', 'unsaved', 3000],
+  notes: ['note-id', '2:255', 1000, 2000, 'یاد رکھیں', 'ياد ركهيں'],
+  note_drafts: ['1:1', 3000, 'Unsaved', 'unsaved'],
 };
 const NEXT_MIGRATIONS = [...USER_MIGRATIONS, 'CREATE TABLE tags (name TEXT NOT NULL) STRICT'];
 

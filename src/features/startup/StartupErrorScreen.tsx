@@ -2,20 +2,18 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { ErrorState } from '@/components/states';
+import { isDiskFullError } from '@/data/storageErrors';
 
 interface StartupErrorScreenProps {
   error: unknown;
   onRetry: () => void;
 }
 
-/** The wording of SQLite, of Android, of iOS and of a browser. */
-const FULL_DISK_PATTERN = /disk is full|ENOSPC|no space left|enough space|quota/i;
-
 export function StartupErrorScreen({ error, onRetry }: StartupErrorScreenProps): ReactElement {
   const cause = error instanceof Error ? error.message : String(error);
   return (
     <Screen>
-      {FULL_DISK_PATTERN.test(cause) ? (
+      {isDiskFullError(error) ? (
         <ErrorState
           title="Not enough storage"
           message="Rehal needs about 120 MB free to set up. Free some space on your phone, then try again. Your bookmarks and notes are safe."
