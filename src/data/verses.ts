@@ -22,6 +22,19 @@ export function selectChapterVerses(database: SqlExecutor, chapter: number): Pro
   );
 }
 
+export function selectVerseRange(
+  database: SqlExecutor,
+  chapter: number,
+  fromVerse: number,
+  toVerse: number,
+): Promise<Verse[]> {
+  return database.selectAll<Verse>(
+    `SELECT ${VERSE_COLUMNS} FROM verses WHERE chapter = ? AND number BETWEEN ? AND ?
+     ORDER BY number`,
+    [chapter, fromVerse, toVerse],
+  );
+}
+
 export function selectPageVerses(database: SqlExecutor, page: number): Promise<Verse[]> {
   return database.selectAll<Verse>(
     `SELECT ${VERSE_COLUMNS} FROM verses, mushaf_pages AS page

@@ -1,0 +1,15 @@
+import { GUTTER } from '@/theme/tokens';
+
+/** The margins of a row. The left one is wider to clear the rail's track. */
+export const ROW_MARGINS = { marginLeft: 20, marginRight: GUTTER } as const;
+
+/**
+ * Phones clip text to its view, and Arabic and Nastaliq marks reach outside their line.
+ * The padding makes room for them, and the negative margins cancel most of it in the layout.
+ */
+export const SCRIPT_OVERHANG = {
+  paddingVertical: 12,
+  marginVertical: -8,
+  paddingHorizontal: 10,
+  marginHorizontal: -10,
+} as const;
