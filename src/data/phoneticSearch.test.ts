@@ -49,9 +49,12 @@ test('matches a query that has no consonant', async () => {
   expect((await searchSpelling('aya')).total).toBeGreaterThan(0);
 });
 
-test.each(['xqzjkwvbf', ''])('finds nothing for "%s"', async (spelling) => {
-  expect(await searchSpelling(spelling)).toEqual({ total: 0, matches: [] });
-});
+test.each(['xqzjkwvbf', '', 'eo'.repeat(1000), 'nga'.repeat(600)])(
+  'finds nothing for letters that spell no phrase (case %#)',
+  async (spelling) => {
+    expect(await searchSpelling(spelling)).toEqual({ total: 0, matches: [] });
+  },
+);
 
 test('returns the same verses in two pages as in one', async () => {
   const firstPage = await searchVerseIds('rahman', { offset: 0, limit: 20 });

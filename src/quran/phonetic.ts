@@ -48,6 +48,7 @@ const CONSONANT_PAIR_RULES: Replacement[] = [
   // `reducePhoneticQuery` reads these pairs as digraphs, which drops their second letter.
   [/([tdvszkg])h/g, '$1H'],
   [/([tdvszkg])x/g, '$1X'],
+  [/ts/g, 'tS'],
   [/([dv])l/g, '$1L'],
   [/si(?=[auAU])/g, 'sI'],
   // Assimilation inside a word.
@@ -87,11 +88,11 @@ const QUERY_SPELLINGS: Replacement[] = [
   [/v/g, 'w'],
   // Digraphs.
   [/ng(?!h)/g, 'q'],
+  [/s[hy]/g, 's'],
   [/t+[hs]/g, 'c'],
   [/d+zh?|zh/g, 'z'],
   [/d+[hl]/g, 'v'],
   [/k+h/g, 'x'],
-  [/s[hy]/g, 's'],
   [/gh/g, 'g'],
   [/ph/g, 'f'],
   [/H/g, 'h'],

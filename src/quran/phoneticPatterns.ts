@@ -30,26 +30,33 @@ const READINGS: Record<string, string> = {
 const OPTIONAL_LETTERS = '[A-Z \\n]*';
 const VOWELS_AND_OPTIONAL_LETTERS = '[aiuA-Z \\n]*';
 
-function isVowel(letter: string | undefined): boolean {
-  return letter !== undefined && 'aeiou'.includes(letter);
+function isVowel(letter: string): boolean {
+  return 'aeiou'.includes(letter);
 }
 
-/** "ng" may be an ayn, and an e or o beside another vowel may share that vowel's key letter. */
-function isOptional(letter: string, neighbours: (string | undefined)[]): boolean {
-  return letter === 'q' || ('eo'.includes(letter) && neighbours.some(isVowel));
+/**
+ * "ng" may be an ayn, and an e or o beside another vowel may share that vowel's key letter.
+ * Consecutive letters are never both optional, since such a pattern backtracks exponentially.
+ */
+function isOptional(previousLetter: string, letter: string, nextLetter: string): boolean {
+  if ('eoq'.includes(previousLetter)) return false;
+  const isBesideVowel = isVowel(previousLetter) || isVowel(nextLetter);
+  return letter === 'q' || ('eo'.includes(letter) && isBesideVowel);
 }
 
 function buildSource(letters: string[], separator: string): string {
   const letterSources = letters.map((letter, index) => {
     const readings = READINGS[letter] ?? letter;
     const source = `[${readings}${readings.toUpperCase()}]`;
-    if (index === 0 || index === letters.length - 1) return source;
+    const previousLetter = letters[index - 1];
+    const nextLetter = letters[index + 1];
+    if (previousLetter === undefined) return source;
+    if (nextLetter === undefined) return separator + source;
     // A query has one letter where a word of the key ends with the next word's first letter.
-    const repeatedSource = `${source}(?:${OPTIONAL_LETTERS}[${readings}])?`;
-    const neighbours = [letters[index - 1], letters[index + 1]];
-    return isOptional(letter, neighbours) ? `(?:${repeatedSource})?` : repeatedSource;
+    const innerSource = `${separator}${source}(?:${OPTIONAL_LETTERS}[${readings}])?`;
+    return isOptional(previousLetter, letter, nextLetter) ? `(?:${innerSource})?` : innerSource;
   });
-  return letterSources.join(separator);
+  return letterSources.join('');
 }
 
 /** `reducedQuery` is a result of `reducePhoneticQuery` that is not empty. */
