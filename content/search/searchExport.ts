@@ -24,7 +24,8 @@ export function writeSearchExport(
   const documentRecords = documents.map((document) => ({ type: 'document', ...document }));
   const body = Buffer.concat([...formRecords, ...documentRecords].map(encodeLine));
   const searchIndexVersion = computeSha256(body);
-  writeFileSync(searchExportPath, encodeLine({ type: 'header', searchIndexVersion }));
+  const header = { type: 'header', searchIndexVersion, documentCount: documents.length };
+  writeFileSync(searchExportPath, encodeLine(header));
   appendFileSync(searchExportPath, body);
   return searchIndexVersion;
 }
