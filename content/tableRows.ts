@@ -55,7 +55,7 @@ export function buildTableRows(
       kind: line.kind,
       text: line.text,
       first_verse_id: line.firstVerseId,
-      width_em: line.widthEm,
+      word_widths_em: JSON.stringify(line.wordWidthsEm),
       is_centered: Number(line.isCentered),
     })),
   };

@@ -18,6 +18,8 @@ export async function writeDatabase(
   const tableRows = buildTableRows(content, mushafLines);
   const database = new Database(databasePath);
   try {
+    // Larger pages leave less space unused around the commentary's long rows.
+    database.exec('PRAGMA page_size = 16384');
     // The file is temporary until the build succeeds, so it needs no protection against a crash.
     database.exec('PRAGMA journal_mode = DELETE; PRAGMA synchronous = OFF; BEGIN');
     database.exec(CONTENT_SCHEMA);

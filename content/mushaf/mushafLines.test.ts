@@ -29,8 +29,8 @@ test('names a heading after the chapter of the verse that follows it', () => {
   expect(heading).toMatchObject({ text: 'اسم', firstVerseId: '1:1' });
 });
 
-test("sums the widths of a line's words", () => {
-  expect(buildLines(3, [[WORD_1, WORD_2, ORNAMENT]])[0]?.widthEm).toBe(4);
+test("measures each of a line's words", () => {
+  expect(buildLines(3, [[WORD_1, WORD_2, ORNAMENT]])[0]?.wordWidthsEm).toEqual([2, 1, 1]);
 });
 
 test.each([

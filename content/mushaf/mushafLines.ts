@@ -37,11 +37,11 @@ export function buildMushafLines(input: MushafInput): MushafLine[] {
     const { page, lineNumber, kind } = line;
     const firstVerseId = findNextVerseId(layoutLines, lineIndex);
     const text = getLineText(line, firstVerseId);
-    const width = splitHafsWords(text).reduce((sum, word) => sum + measureWordWidth(word), 0);
-    const widthEm = Math.ceil(width * 1000) / 1000;
+    const wordWidthsEm = splitHafsWords(text).map(measureWordWidth);
+    const widthEm = wordWidthsEm.reduce((sum, width) => sum + width, 0);
     const isShort = page >= FIRST_PAGE_WITH_SHORT_LINES && widthEm <= MAXIMUM_SHORT_LINE_WIDTH_EM;
     const isCentered = kind !== 'text' || page <= LAST_MEDALLION_PAGE || isShort;
-    return { page, lineNumber, kind, text, firstVerseId, widthEm, isCentered };
+    return { page, lineNumber, kind, text, firstVerseId, wordWidthsEm, isCentered };
   });
   assertLinesJoinToVerses(lines, verses);
   return lines;

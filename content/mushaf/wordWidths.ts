@@ -16,7 +16,8 @@ export async function createWordMeasurer(): Promise<(word: string) => number> {
     buffer.addText(word);
     buffer.guessSegmentProperties();
     harfbuzz.shape(font, buffer);
-    return buffer.getGlyphPositions().reduce((sum, glyph) => sum + glyph.xAdvance, 0) / face.upem;
+    const advance = buffer.getGlyphPositions().reduce((sum, glyph) => sum + glyph.xAdvance, 0);
+    return Number((advance / face.upem).toFixed(2));
   }
 
   return (word) => {

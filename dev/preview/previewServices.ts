@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { previewFileStorage } from './previewFileStorage';
 import { previewHaptics } from './previewHaptics';
 import { previewNetwork } from './previewNetwork';
+import { PreviewPager } from './PreviewPager';
 import { showShareDialog } from './previewShare';
 import { createPreviewSqlite } from './previewSqlite';
 
@@ -16,6 +17,7 @@ export function createPreviewServices(apiBaseUrl: string): Services {
     // expo-audio plays in a browser too, so the preview runs the phone's adapter.
     audioPlayer: createExpoAudioPlayer(),
     haptics: previewHaptics,
+    Pager: PreviewPager,
     shareText: showShareDialog,
   };
 }

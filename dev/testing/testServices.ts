@@ -1,3 +1,4 @@
+import { NativePager } from '@/services/expo/NativePager';
 import type { Services } from '@/services/services';
 
 import { readPreparedContent } from '../preparedContent';
@@ -23,6 +24,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     fileStorage: createNodeFileStorage(createTemporaryDirectory()),
     audioPlayer: new TestAudioPlayer(),
     haptics: { playTick: jest.fn(), playImpact: jest.fn() },
+    Pager: NativePager,
     shareText: jest.fn(async () => undefined),
     ...overrides,
   };

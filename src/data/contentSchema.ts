@@ -79,7 +79,7 @@ CREATE TABLE mushaf_lines (
   kind TEXT NOT NULL CHECK (kind IN ('text', 'heading', 'basmala')),
   text TEXT NOT NULL, -- Of a text line: Hafs words and verse ornaments, separated by U+0020.
   first_verse_id TEXT NOT NULL, -- The verse of the first word; of other kinds, the next verse.
-  width_em REAL NOT NULL, -- Sum of the words' widths in the Hafs font, without spaces.
+  word_widths_em TEXT NOT NULL, -- JSON array of each word's width in the Hafs font.
   is_centered INTEGER NOT NULL,
   PRIMARY KEY (page, line_number)
 ) STRICT, WITHOUT ROWID;

@@ -63,7 +63,7 @@ export interface MushafLine {
   text: string;
   /** The verse of the first word. For a heading or basmala, the verse that follows it. */
   firstVerseId: VerseId;
-  /** Sum of the words' widths in the Hafs font, without the spaces between them. */
-  widthEm: number;
+  /** The width in the Hafs font of each word of `splitHafsWords(text)`. */
+  wordWidthsEm: number[];
   isCentered: boolean;
 }

@@ -1,5 +1,8 @@
+import type { ComponentType } from 'react';
+
 import type { AudioPlayer } from './audioPlayer';
 import type { FileStorage } from './fileStorage';
+import type { PagerProps } from './pager';
 import type { SqliteService } from './sqlite';
 
 export type NetworkType = 'wifi' | 'cellular' | 'none';
@@ -23,6 +26,7 @@ export interface Services {
   fileStorage: FileStorage;
   audioPlayer: AudioPlayer;
   haptics: HapticsService;
+  Pager: ComponentType<PagerProps>;
   /** Opens the system share sheet. Resolves also when the user cancels it. */
   shareText(text: string): Promise<void>;
 }

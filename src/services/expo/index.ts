@@ -6,6 +6,7 @@ import { expoFileStorage } from './expoFileStorage';
 import { expoHaptics } from './expoHaptics';
 import { expoNetwork } from './expoNetwork';
 import { createExpoSqlite } from './expoSqlite';
+import { NativePager } from './NativePager';
 
 interface ExpoServicesOptions {
   apiBaseUrl: string;
@@ -20,6 +21,7 @@ export function createExpoServices({ apiBaseUrl, contentAssetId }: ExpoServicesO
     fileStorage: expoFileStorage,
     audioPlayer: createExpoAudioPlayer(),
     haptics: expoHaptics,
+    Pager: NativePager,
     shareText: async (message) => void (await Share.share({ message })),
   };
 }

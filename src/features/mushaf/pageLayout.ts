@@ -1,0 +1,88 @@
+import { GUTTER, MAX_CONTENT_WIDTH } from '@/theme/tokens';
+import { TEXT_VARIANTS } from '@/theme/typography';
+
+import { measureWords, NATURAL_GAP_EM, wrapLines, type Line } from './pageLines';
+
+const LINES_PER_PAGE = 15;
+const MINIMUM_GAP_EM = 0.14;
+const MAXIMUM_GAP_EM = 2;
+/** A page's widest line takes 12 to 21 em. This floor limits the change in size between pages. */
+const MINIMUM_FITTED_LINE_WIDTH_EM = 15;
+/** Where there is spare width, lines are this much wider than the page's widest line needs. */
+const SPARE_WIDTH_FACTOR = 1.08;
+/** Below this, the marks of neighbouring lines collide. */
+const MINIMUM_LINE_HEIGHT_EM = 1.7;
+const NATURAL_LINE_HEIGHT_EM = TEXT_VARIANTS.quran.lineHeightRatio;
+const MAXIMUM_LINE_HEIGHT_EM = 2.3;
+/** Fitting 15 lines into less height than this, as in landscape, would make them illegible. */
+const MINIMUM_FITTED_HEIGHT = 330;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface PageLayout {
+  lines: Line[];
+  fontSize: number;
+  lineWidth: number;
+  lineHeight: number;
+  isWrapped: boolean;
+}
+
+export function canFitPage(viewport: Size): boolean {
+  return viewport.height >= MINIMUM_FITTED_HEIGHT;
+}
+
+/** Lays a page out in `viewport`, at exactly `fontSize`, or at the size that fits if it is null. */
+export function layOutPage(lines: Line[], viewport: Size, fontSize: number | null): PageLayout {
+  const availableWidth = viewport.width - 2 * GUTTER;
+  const readableWidth = Math.min(availableWidth, MAX_CONTENT_WIDTH);
+  const fillingLineHeight = viewport.height / LINES_PER_PAGE;
+  const widestLineEm = measureWidestLine(lines);
+  const fittedWidthEm = Math.max(widestLineEm, MINIMUM_FITTED_LINE_WIDTH_EM);
+
+  function keepPrintedLines(size: number, lineHeight: number): PageLayout {
+    const lineWidth = Math.min(availableWidth, size * fittedWidthEm * SPARE_WIDTH_FACTOR);
+    return { lines, fontSize: size, lineWidth, lineHeight, isWrapped: false };
+  }
+
+  if (fontSize === null) {
+    if (!canFitPage(viewport)) {
+      const size = readableWidth / fittedWidthEm;
+      return keepPrintedLines(size, size * NATURAL_LINE_HEIGHT_EM);
+    }
+    const size = Math.min(
+      availableWidth / fittedWidthEm,
+      fillingLineHeight / MINIMUM_LINE_HEIGHT_EM,
+    );
+    return keepPrintedLines(size, fillingLineHeight);
+  }
+
+  const naturalLineHeight = fontSize * NATURAL_LINE_HEIGHT_EM;
+  if (widestLineEm * fontSize <= availableWidth) {
+    const spreadLineHeight = Math.min(fillingLineHeight, fontSize * MAXIMUM_LINE_HEIGHT_EM);
+    return keepPrintedLines(fontSize, Math.max(naturalLineHeight, spreadLineHeight));
+  }
+  return {
+    lines: wrapLines(lines, readableWidth / fontSize),
+    fontSize,
+    lineWidth: readableWidth,
+    lineHeight: naturalLineHeight,
+    isWrapped: true,
+  };
+}
+
+function measureWidestLine(lines: Line[]): number {
+  return Math.max(
+    ...lines
+      .filter((line) => line.kind === 'text')
+      .map((line) => measureWords(line.words, line.isCentered ? NATURAL_GAP_EM : MINIMUM_GAP_EM)),
+  );
+}
+
+/** Returns the gap between words that justifies `line`, or the natural gap if it is centred. */
+export function getWordGapEm({ words, isCentered }: Line, lineWidthEm: number): number {
+  if (isCentered || words.length === 1) return NATURAL_GAP_EM;
+  return Math.min((lineWidthEm - measureWords(words, 0)) / (words.length - 1), MAXIMUM_GAP_EM);
+}
