@@ -24,6 +24,7 @@ export function createPreviewSqlite(): SqliteService {
     deleteFile: (fileName) => worker.deleteFile(fileName),
     async openFile(fileName) {
       await worker.openFile(fileName);
+      window.previewQuery = (sql, parameters) => worker.query(fileName, sql, parameters);
       return {
         execute: (sql) => worker.execute(fileName, sql),
         query: <Row>(sql: string, parameters: SqlValue[]) =>

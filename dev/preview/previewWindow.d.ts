@@ -4,5 +4,7 @@ interface Window {
   previewFontScale?: number;
   previewHapticCount?: number;
   previewIsOnMobileData?: boolean;
+  /** Runs a statement on the app's open database. */
+  previewQuery?: (sql: string, parameters: (string | number | null)[]) => Promise<unknown[]>;
   previewSharedTexts?: string[];
 }

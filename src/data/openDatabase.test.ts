@@ -1,13 +1,13 @@
 import { readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createBundledFile } from '@dev/testing/bundledFile';
 import { createTemporaryDirectory } from '@dev/testing/cleanup';
 import { interceptSteps, snapshotDirectory } from '@dev/testing/interruptedSqlite';
-import { createLibsqlSqlite, openLibsqlConnection } from '@dev/testing/libsqlSqlite';
+import { createLibsqlSqlite } from '@dev/testing/libsqlSqlite';
 
 import type { SqliteService } from '@/services/sqlite';
 
-import { CONTENT_SCHEMA } from './contentSchema';
 import { selectContentVersion } from './contentVersion';
 import type { Database } from './database';
 import { openDatabase } from './openDatabase';
@@ -22,15 +22,6 @@ const USER_ROWS = {
   note_drafts: ['1:1', 3000, 'Unsaved', 'unsaved'],
 };
 const NEXT_MIGRATIONS = [...USER_MIGRATIONS, 'CREATE TABLE tags (name TEXT NOT NULL) STRICT'];
-
-async function createBundledFile(version: string) {
-  const filePath = path.join(createTemporaryDirectory(), 'content.db');
-  const connection = openLibsqlConnection(filePath);
-  await connection.execute(`BEGIN; ${CONTENT_SCHEMA}; COMMIT`);
-  await connection.query('INSERT INTO content_version VALUES (?, ?)', [version, version]);
-  await connection.close();
-  return filePath;
-}
 
 /** Returns the directory of a user who has a row in each table, and a newer bundled file. */
 async function prepareUpdate(migrations = USER_MIGRATIONS) {

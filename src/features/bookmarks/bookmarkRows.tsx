@@ -10,6 +10,7 @@ import { useDatabase } from '@/data/DatabaseContext';
 import { useVerse } from '@/data/useVerse';
 import { selectPageVerses } from '@/data/verses';
 import { getMushafHref, getReaderHref } from '@/features/navigation/hrefs';
+import { formatVerseOrnament } from '@/quran/hafs';
 import { getVerseReference } from '@/quran/references';
 import { getTranslation, SECTION_SHORT_TITLES } from '@/quran/sections';
 
@@ -17,6 +18,8 @@ import { BookmarkCard } from './BookmarkCard';
 
 /** Holds a line's height while its text loads. Each row reads its own, so any list opens at once. */
 const BLANK_LINE = '\u00a0';
+/** A page can start with a verse of one word. */
+const EXCERPT_VERSE_COUNT = 3;
 
 interface RowProps<Entry> {
   bookmark: Entry;
@@ -48,10 +51,15 @@ export function VerseBookmarkRow({ bookmark, isEditing }: RowProps<VerseBookmark
 export function PageBookmarkRow({ bookmark, isEditing }: RowProps<PageBookmark>): ReactElement {
   const { page, createdAt } = bookmark;
   const database = useDatabase();
-  const firstVerse = useQuery({
+  const verses = useQuery({
     queryKey: ['pageVerses', page],
     queryFn: () => selectPageVerses(database, page),
-  }).data?.[0];
+  }).data;
+  const firstVerse = verses?.[0];
+  const arabic = verses
+    ?.slice(0, EXCERPT_VERSE_COUNT)
+    .map((verse) => `${verse.arabic} ${formatVerseOrnament(verse.number)}`)
+    .join(' ');
   return (
     <BookmarkCard
       bookmark={bookmark}
@@ -59,7 +67,7 @@ export function PageBookmarkRow({ bookmark, isEditing }: RowProps<PageBookmark>)
       name="Page"
       number={String(page)}
       detail={formatDay(createdAt)}
-      arabic={firstVerse?.arabic ?? BLANK_LINE}
+      arabic={arabic ?? BLANK_LINE}
       isEditing={isEditing}
     >
       <AppText variant="caption" fontSize={13.5} color="secondaryText" numberOfLines={1}>
