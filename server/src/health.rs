@@ -5,6 +5,7 @@ use axum::response::IntoResponse;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use crate::database::REQUEST_TIMEOUT;
 use crate::error::{ApiError, ErrorBody};
 use crate::state::AppState;
 
@@ -24,9 +25,10 @@ struct Health {
     ),
 )]
 pub async fn get_health(State(state): State<AppState>) -> Result<impl IntoResponse, ApiError> {
-    state.pool.acquire().await?;
+    let (_, snapshot) =
+        tokio::time::timeout(REQUEST_TIMEOUT, state.search_index.begin_read()).await??;
     let health = Health {
-        search_index_version: String::new(),
+        search_index_version: snapshot.version.clone(),
     };
     Ok(([(header::CACHE_CONTROL, "no-store")], Json(health)))
 }

@@ -1,4 +1,5 @@
-use std::io::IsTerminal;
+use std::fs::File;
+use std::io::{BufReader, IsTerminal};
 use std::net::{IpAddr, SocketAddr};
 use std::path::PathBuf;
 use std::process::ExitCode;
@@ -6,6 +7,7 @@ use std::process::ExitCode;
 use anyhow::Context;
 use clap::{Args, Parser};
 use rehal_server::database::{self, ConnectionError};
+use rehal_server::index::import::{ImportOutcome, import_export};
 use rehal_server::state::AppState;
 use rehal_server::{routes, server};
 use sqlx::postgres::PgConnectOptions;
@@ -94,7 +96,23 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
             let mut connection = database::connect(&database.parse_options()?).await?;
             database::MIGRATOR.run(&mut connection).await?;
         }
-        Command::Import { .. } => {}
+        Command::Import {
+            database,
+            export_path,
+        } => {
+            let export = File::open(&export_path)
+                .with_context(|| format!("cannot open {}", export_path.display()))?;
+            let mut connection = database::connect(&database.parse_options()?).await?;
+            let outcome = import_export(&mut connection, BufReader::new(export))
+                .await
+                .with_context(|| format!("cannot import {}", export_path.display()))?;
+            match outcome {
+                ImportOutcome::Imported { version } => println!("Imported search index {version}"),
+                ImportOutcome::Unchanged { version } => {
+                    println!("Search index {version} is current")
+                }
+            }
+        }
         Command::Serve(arguments) => {
             let pool = database::create_pool(arguments.database.parse_options()?);
             let state = AppState::new(pool, arguments.audio_directory);

@@ -16,6 +16,9 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(5);
 pub async fn serve(listener: TcpListener, state: AppState) -> io::Result<()> {
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
+    if let Err(error) = state.search_index.clone().reload_snapshot().await {
+        tracing::warn!("search is not ready: {:#}", anyhow::Error::new(error));
+    }
     println!("Listening on http://{}", listener.local_addr()?);
 
     // Hashing every audio file takes seconds, so it starts before the first manifest request.

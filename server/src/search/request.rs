@@ -1,15 +1,43 @@
 use axum::extract::{FromRequestParts, Query};
 use axum::http::request::Parts;
 use serde::Deserialize;
-use utoipa::IntoParams;
+use utoipa::{IntoParams, ToSchema};
 
-use super::scope::SearchScope;
 use crate::error::ApiError;
+use crate::index::scope::TextScope;
 
 const MIN_QUERY_LENGTH: usize = 2;
 const MAX_QUERY_LENGTH: usize = 2000;
 const DEFAULT_LIMIT: u32 = 20;
 const MAX_LIMIT: u32 = 100;
+
+/// The texts that a request searches.
+#[derive(Clone, Copy, Default, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum SearchScope {
+    Ar,
+    En,
+    Ur,
+    Roman,
+    TafseerEn,
+    TafseerUr,
+    #[default]
+    All,
+}
+
+impl SearchScope {
+    pub fn list_text_scopes(self) -> &'static [TextScope] {
+        match self {
+            Self::Ar => &[TextScope::Ar],
+            Self::En => &[TextScope::En],
+            Self::Ur => &[TextScope::Ur],
+            Self::Roman => &[TextScope::Roman],
+            Self::TafseerEn => &[TextScope::TafseerEn],
+            Self::TafseerUr => &[TextScope::TafseerUr],
+            Self::All => &TextScope::ALL,
+        }
+    }
+}
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -42,6 +70,15 @@ fn get_default_limit() -> u32 {
 }
 
 impl SearchParameters {
+    /// Normalized text has no ASCII punctuation or capitals, so neither can affect a search.
+    pub fn split_words(&self) -> Vec<String> {
+        self.q
+            .split(|character: char| character.is_whitespace() || character.is_ascii_punctuation())
+            .filter(|word| !word.is_empty())
+            .map(str::to_ascii_lowercase)
+            .collect()
+    }
+
     fn validate(&self) -> Result<(), String> {
         if self.q.contains('\0') {
             return Err("q must not contain a NUL character".to_owned());

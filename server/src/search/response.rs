@@ -1,7 +1,7 @@
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::scope::TextScope;
+use crate::index::scope::TextScope;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -1,0 +1,95 @@
+use serde_json::Value;
+use sqlx::PgPool;
+
+use crate::fixture::Export;
+use crate::search_app::list_item_fields;
+use crate::test_app::TestApp;
+
+async fn search_correction(app: &TestApp, query: &str, scope: &str) -> Value {
+    app.search(query, &format!("scope={scope}")).await["correctedQuery"].take()
+}
+
+#[sqlx::test]
+async fn searches_and_names_the_corrected_query(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["A loyal friend"]).await;
+
+    let body = app.search("loyal freind", "scope=en").await;
+
+    assert_eq!(body["correctedQuery"], "loyal friend");
+    assert_eq!(
+        list_item_fields(&body, "snippet"),
+        ["A <em>loyal friend</em>"]
+    );
+}
+
+#[sqlx::test]
+async fn corrects_each_common_kind_of_mistake(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["necessary"]).await;
+
+    for query in [
+        "necessray",
+        "necssary",
+        "neccessary",
+        "necesary",
+        "nesessery",
+        "necessaty",
+    ] {
+        assert_eq!(
+            search_correction(&app, query, "en").await,
+            "necessary",
+            "{query}"
+        );
+    }
+}
+
+#[sqlx::test]
+async fn corrects_an_urdu_letter_with_the_same_sound(pool: PgPool) {
+    let app = TestApp::with_export(&pool, Export::new().with_verses("ur", &["صبح", "ربح"])).await;
+
+    assert_eq!(search_correction(&app, "سبح", "ur").await, "صبح");
+}
+
+#[sqlx::test]
+async fn prefers_the_more_frequent_of_equally_near_words(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["might", "night night", "right"]).await;
+
+    assert_eq!(search_correction(&app, "xight", "en").await, "night");
+}
+
+#[sqlx::test]
+async fn prefers_a_common_mistake_to_an_arbitrary_edit(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["wrote", "worse worse"]).await;
+
+    assert_eq!(search_correction(&app, "worte", "en").await, "wrote");
+}
+
+#[sqlx::test]
+async fn corrects_to_a_word_of_the_requested_scope(pool: PgPool) {
+    let export = Export::new()
+        .with_verses("en", &["names names"])
+        .with_verses("roman", &["namaz"]);
+    let app = TestApp::with_export(&pool, export).await;
+
+    assert_eq!(search_correction(&app, "namez", "roman").await, "namaz");
+}
+
+#[sqlx::test]
+async fn does_not_correct_a_word_that_has_a_match(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["form", "from from from"]).await;
+
+    assert_eq!(search_correction(&app, "form", "en").await, Value::Null);
+}
+
+#[sqlx::test]
+async fn does_not_correct_a_number(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["1000 years"]).await;
+
+    assert_eq!(app.search("100000", "scope=en").await["total"], 0);
+}
+
+#[sqlx::test]
+async fn finds_nothing_for_random_letters(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["A loyal friend"]).await;
+
+    assert_eq!(app.search("xqzvkw", "scope=en").await["total"], 0);
+}
