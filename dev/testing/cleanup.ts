@@ -19,3 +19,13 @@ export function createTemporaryDirectory(): string {
   registerCleanup(() => rmSync(directory, { recursive: true, force: true }));
   return directory;
 }
+
+/** Sets an environment variable until the end of the current test. */
+export function setVariable(name: string, value: string): void {
+  const originalValue = process.env[name];
+  process.env[name] = value;
+  registerCleanup(() => {
+    if (originalValue === undefined) delete process.env[name];
+    else process.env[name] = originalValue;
+  });
+}
