@@ -1,5 +1,5 @@
 import { splitHafsWords } from '@/quran/hafs';
-import { normalizeText, splitTokens } from '@/quran/normalize';
+import { normalizeText, normalizeWords, splitTokens } from '@/quran/normalize';
 import { buildPhoneticKey } from '@/quran/phonetic';
 import { formatVerseId, getVerseIndex } from '@/quran/references';
 import type { TextScope } from '@/quran/searchResults';
@@ -25,26 +25,13 @@ export interface SearchDocument {
   paragraphs: SearchParagraph[];
 }
 
-type WordNormalizer = (word: string) => string;
-
 export function buildDocuments({ verses, tafseerBlocks }: TextContent): SearchDocument[] {
-  const normalizeWord = createWordNormalizer();
-  const buildTranslation = (
-    scope: TextScope,
-    verse: ContentVerse,
-    text: string,
-  ): SearchDocument => ({
-    scope,
-    ref: verse.id,
-    verseIndex: getVerseIndex(verse),
-    paragraphs: [buildParagraph(text, normalizeWord)],
-  });
   return [
     ...verses.map(buildArabicDocument),
-    ...verses.map((verse) => buildTranslation('en', verse, verse.english)),
-    ...verses.map((verse) => buildTranslation('ur', verse, verse.urdu)),
-    ...verses.map((verse) => buildTranslation('roman', verse, verse.romanUrdu)),
-    ...tafseerBlocks.map((block) => buildBlockDocument(block, normalizeWord)),
+    ...verses.map((verse) => buildTranslationDocument('en', verse, verse.english)),
+    ...verses.map((verse) => buildTranslationDocument('ur', verse, verse.urdu)),
+    ...verses.map((verse) => buildTranslationDocument('roman', verse, verse.romanUrdu)),
+    ...tafseerBlocks.map(buildBlockDocument),
   ];
 }
 
@@ -65,7 +52,7 @@ export function collectTokens(
 
 function buildArabicDocument(verse: ContentVerse): SearchDocument {
   const words = splitHafsWords(verse.arabic);
-  const uthmani = words.map(normalizeText);
+  const uthmani = normalizeWords(words);
   const ordinary = alignSpelling(splitTokens(normalizeText(verse.arabicSimple)), uthmani);
   if (!ordinary) throw new Error(`arabicSimple of verse ${verse.id} does not align with arabic`);
   return {
@@ -77,34 +64,31 @@ function buildArabicDocument(verse: ContentVerse): SearchDocument {
   };
 }
 
-function buildBlockDocument(
-  block: ContentTafseerBlock,
-  normalizeWord: WordNormalizer,
+function buildTranslationDocument(
+  scope: TextScope,
+  verse: ContentVerse,
+  text: string,
 ): SearchDocument {
+  return {
+    scope,
+    ref: verse.id,
+    verseIndex: getVerseIndex(verse),
+    paragraphs: [buildParagraph(text)],
+  };
+}
+
+function buildBlockDocument(block: ContentTafseerBlock): SearchDocument {
   const firstVerse = { chapter: block.chapter, number: block.fromVerse };
   return {
     scope: block.language === 'en' ? 'tafseerEn' : 'tafseerUr',
     ref: formatVerseId(firstVerse),
     verseIndex: getVerseIndex(firstVerse),
     block: { id: block.id, toVerse: block.toVerse },
-    paragraphs: block.paragraphs.map(({ text }) => buildParagraph(text, normalizeWord)),
+    paragraphs: block.paragraphs.map(({ text }) => buildParagraph(text)),
   };
 }
 
-function buildParagraph(text: string, normalizeWord: WordNormalizer): SearchParagraph {
+function buildParagraph(text: string): SearchParagraph {
   const words = splitDisplayWords(text);
-  return { words, spellings: [words.map(normalizeWord)] };
-}
-
-/** Caches its results, since the texts repeat each word about 15 times on average. */
-function createWordNormalizer(): WordNormalizer {
-  const normalizedWords = new Map<string, string>();
-  return (word) => {
-    let normalizedWord = normalizedWords.get(word);
-    if (normalizedWord === undefined) {
-      normalizedWord = normalizeText(word);
-      normalizedWords.set(word, normalizedWord);
-    }
-    return normalizedWord;
-  };
+  return { words, spellings: [normalizeWords(words)] };
 }

@@ -2,6 +2,8 @@ import type Database from 'libsql';
 
 import {
   ENGLISH_SCOPES,
+  MAX_PARAGRAPH_COUNT,
+  PARAGRAPH_TABLES,
   SEARCH_TABLES,
   SPELLING_SEPARATOR,
   type FormLanguage,
@@ -25,6 +27,7 @@ export function writeSearchIndex(
   const wordForms = buildWordForms(documents);
   updateVerses(database, documents);
   insertDocuments(database, documents);
+  insertParagraphs(database, documents);
   insertEnglishTokens(database, documents);
   insertWordForms(database, wordForms);
   return writeSearchExport(documents, wordForms, searchExportPath);
@@ -52,6 +55,24 @@ function insertDocuments(database: Database.Database, documents: SearchDocument[
       );
       // libsql binds a number as a real, which FTS5 refuses as a rowid.
       insert.run([BigInt(verseIndex), ...texts]);
+    }
+    mergeSegments(database, table);
+  }
+}
+
+function insertParagraphs(database: Database.Database, documents: SearchDocument[]): void {
+  for (const [scope, table] of Object.entries(PARAGRAPH_TABLES)) {
+    const insert = database.prepare(`INSERT INTO ${table} (rowid, text) VALUES (?, ?)`);
+    for (const { ref, verseIndex, paragraphs } of documents.filter(
+      (entry) => entry.scope === scope,
+    )) {
+      if (paragraphs.length > MAX_PARAGRAPH_COUNT) {
+        throw new RangeError(`${scope} block ${ref} has over ${MAX_PARAGRAPH_COUNT} paragraphs`);
+      }
+      paragraphs.forEach(({ spellings }, paragraphIndex) => {
+        const rowId = verseIndex * MAX_PARAGRAPH_COUNT + paragraphIndex;
+        insert.run([BigInt(rowId), spellings[0]?.join(' ')]);
+      });
     }
     mergeSegments(database, table);
   }

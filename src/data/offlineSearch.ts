@@ -1,5 +1,5 @@
 import { splitHafsWords } from '@/quran/hafs';
-import { normalizeText } from '@/quran/normalize';
+import { normalizeWords } from '@/quran/normalize';
 import { formatVerseId, getReferenceAtIndex } from '@/quran/references';
 import {
   isTafseerScope,
@@ -11,9 +11,10 @@ import {
 } from '@/quran/searchResults';
 import { getSectionLanguage } from '@/quran/sections';
 import { buildSnippet, highlightRanges, splitDisplayWords } from '@/quran/snippet';
-import { findBestParagraph, findHighlight, type TextQuery } from '@/quran/textMatching';
+import { findHighlight, type TextQuery } from '@/quran/textMatching';
 
 import type { SqlExecutor } from './database';
+import { selectBestParagraph, selectParagraphScores, type ParagraphScore } from './paragraphSearch';
 import { searchPhoneticKeys, type PhoneticMatch } from './phoneticSearch';
 import { SPELLING_SEPARATOR } from './searchSchema';
 import { selectTextMatches, type TextMatch } from './textSearch';
@@ -37,14 +38,14 @@ export async function searchOffline(
     return { items, total };
   }
   const matches = await selectTextMatches(database, q, scope);
+  const pageMatches = matches.slice(offset, offset + limit);
+  const paragraphScores = await selectParagraphScores(database, pageMatches);
   const items = await Promise.all(
-    matches
-      .slice(offset, offset + limit)
-      .map((match) =>
-        isTafseerScope(match.scope)
-          ? buildTafseerItem(database, match, match.scope)
-          : buildVerseItem(database, match, match.scope),
-      ),
+    pageMatches.map((match) =>
+      isTafseerScope(match.scope)
+        ? buildTafseerItem(database, match, match.scope, paragraphScores.get(match) ?? [])
+        : buildVerseItem(database, match, match.scope),
+    ),
   );
   return { items, total: matches.length };
 }
@@ -78,9 +79,11 @@ async function buildVerseItem(
 
 async function buildTafseerItem(
   database: SqlExecutor,
-  { verseIndex, query, rank }: TextMatch,
+  match: TextMatch,
   scope: TafseerScope,
+  paragraphScores: ParagraphScore[],
 ): Promise<SearchItem> {
+  const { verseIndex, query } = match;
   const reference = getReferenceAtIndex(verseIndex);
   const block = await database.selectFirst<{ id: string; toVerse: number }>(
     `SELECT id, to_verse AS toVerse FROM tafseer_blocks
@@ -88,28 +91,28 @@ async function buildTafseerItem(
     [getSectionLanguage(scope), reference.chapter, reference.number],
   );
   if (!block) throw new RangeError(`No ${scope} block starts at verseIndex ${verseIndex}`);
-  const rows = await database.selectAll<{ text: string }>(
-    'SELECT text FROM tafseer_paragraphs WHERE block_id = ? ORDER BY paragraph_index',
-    [block.id],
+  const { paragraphIndex, text } = await selectBestParagraph(
+    database,
+    block.id,
+    match,
+    paragraphScores,
   );
-  const paragraphs = rows.map(({ text }) => text);
-  const paragraphIndex = findBestParagraph(paragraphs, query, rank);
   return {
     ref: formatVerseId(reference),
     kind: 'tafseer',
     scope,
-    snippet: buildTextSnippet(paragraphs[paragraphIndex] ?? '', query),
+    snippet: buildTextSnippet(text, query),
     block: { ...block, paragraphIndex },
   };
 }
 
 function buildArabicSnippet(arabic: string, ordinarySpelling: string, query: TextQuery): string {
   const words = splitHafsWords(arabic);
-  const spellings = [ordinarySpelling.split(SPELLING_SEPARATOR), words.map(normalizeText)];
+  const spellings = [ordinarySpelling.split(SPELLING_SEPARATOR), normalizeWords(words)];
   return buildSnippet(words, findHighlight(spellings, query));
 }
 
 function buildTextSnippet(text: string, query: TextQuery): string {
   const words = splitDisplayWords(text);
-  return buildSnippet(words, findHighlight([words.map(normalizeText)], query));
+  return buildSnippet(words, findHighlight([normalizeWords(words)], query));
 }

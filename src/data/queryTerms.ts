@@ -41,6 +41,12 @@ export function quoteFtsString(text: string): string {
   return `"${text.replace(/"/g, '""')}"`;
 }
 
+/** Returns the FTS5 expression that matches a term's word, its variants and its completions. */
+export function formatLooseTerm({ word, variants, isPrefix }: QueryTerm): string {
+  const typedWord = `${quoteFtsString(word)}${isPrefix ? '*' : ''}`;
+  return `(${[typedWord, ...variants.map(quoteFtsString)].join(' OR ')})`;
+}
+
 function selectInflections(database: SqlExecutor, words: string[]): Promise<VariantRow[]> {
   return database.selectAll<VariantRow>(
     `SELECT word.value AS word, token FROM json_each(?) AS word

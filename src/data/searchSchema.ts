@@ -1,4 +1,4 @@
-import type { TextScope } from '@/quran/searchResults';
+import type { TafseerScope, TextScope } from '@/quran/searchResults';
 
 export const SEARCH_TABLES: Record<TextScope, string> = {
   ar: 'search_arabic',
@@ -8,6 +8,14 @@ export const SEARCH_TABLES: Record<TextScope, string> = {
   tafseerEn: 'search_tafseer_english',
   tafseerUr: 'search_tafseer_urdu',
 };
+
+export const PARAGRAPH_TABLES: Record<TafseerScope, string> = {
+  tafseerEn: 'search_paragraphs_english',
+  tafseerUr: 'search_paragraphs_urdu',
+};
+
+/** A paragraph's `rowid` is its block's `rowid` times this, plus its `paragraph_index`. */
+export const MAX_PARAGRAPH_COUNT = 4096;
 
 export type FormLanguage = 'ar' | 'ur';
 
@@ -35,6 +43,10 @@ CREATE VIRTUAL TABLE search_urdu USING fts5(text, ${INDEX_OPTIONS});
 CREATE VIRTUAL TABLE search_roman_urdu USING fts5(text, ${INDEX_OPTIONS});
 CREATE VIRTUAL TABLE search_tafseer_english USING fts5(text, ${INDEX_OPTIONS});
 CREATE VIRTUAL TABLE search_tafseer_urdu USING fts5(text, ${INDEX_OPTIONS});
+
+-- These locate the words within a matching block, and so need no positions.
+CREATE VIRTUAL TABLE search_paragraphs_english USING fts5(text, detail = none, ${INDEX_OPTIONS});
+CREATE VIRTUAL TABLE search_paragraphs_urdu USING fts5(text, detail = none, ${INDEX_OPTIONS});
 
 -- One row for each English token. Matching a word against it lists the tokens with the same stem,
 -- at a tenth of the size of a second, stemmed index.

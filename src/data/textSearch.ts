@@ -5,11 +5,15 @@ import {
   type SearchScope,
   type TextScope,
 } from '@/quran/searchResults';
-import { MATCH_RANKS, type MatchRank, type QueryTerm, type TextQuery } from '@/quran/textMatching';
+import type { TextQuery } from '@/quran/textMatching';
 
 import type { SqlExecutor } from './database';
-import { buildTextQuery, quoteFtsString } from './queryTerms';
+import { buildTextQuery, formatLooseTerm, quoteFtsString } from './queryTerms';
 import { SEARCH_TABLES } from './searchSchema';
+
+/** Best first. The server ranks by the same rules. */
+const MATCH_RANKS = ['phrase', 'exactWords', 'looseWords'] as const;
+type MatchRank = (typeof MATCH_RANKS)[number];
 
 export interface TextMatch {
   scope: TextScope;
@@ -77,11 +81,6 @@ async function selectRowIds(
     [expression],
   );
   return JSON.parse(row?.rowIds ?? '[]') as number[];
-}
-
-function formatLooseTerm({ word, variants, isPrefix }: QueryTerm): string {
-  const typedWord = `${quoteFtsString(word)}${isPrefix ? '*' : ''}`;
-  return `(${[typedWord, ...variants.map(quoteFtsString)].join(' OR ')})`;
 }
 
 function compareRanks(first: TextMatch, second: TextMatch): number {

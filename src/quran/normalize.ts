@@ -11,7 +11,7 @@ const INNER_APOSTROPHES = /([a-z])['`‘’′]+(?=[a-z])/g;
 const INNER_HAMZAS = /ء+(?=\p{L})/gu;
 /** Bari ye only ends a word, and Urdu typists often omit the space after it. */
 const BARI_YE = /ے/g;
-const SEPARATORS = /[^\p{L}\p{Nd}]+/gu;
+const SEPARATORS = /[^\p{L}\p{Nd}\n]+/gu;
 
 const CANONICAL_LETTERS: Record<string, string> = {
   '\u0671': 'ا', // Alef wasla
@@ -33,9 +33,25 @@ const VARIANT_LETTERS = new RegExp(`[${Object.keys(CANONICAL_LETTERS).join('')}]
 
 /**
  * Reduces text to the form in which it is compared: lowercase tokens of letters and Latin digits,
- * joined by single spaces. Decomposition also separates a hamza or madda from its seat.
+ * joined by single spaces.
  */
 export function normalizeText(text: string): string {
+  return normalizeLines(text.replace(/\n/g, ' ')).trim();
+}
+
+/** Equals `words.map(normalizeText)` for words without a line break, and is much faster. */
+export function normalizeWords(words: readonly string[]): string[] {
+  const lines = normalizeLines(words.join('\n')).split('\n');
+  return lines.slice(0, words.length).map((line) => line.trim());
+}
+
+/** Splits the result of `normalizeText` into its tokens. */
+export function splitTokens(normalizedText: string): string[] {
+  return normalizedText === '' ? [] : normalizedText.split(' ');
+}
+
+/** Keeps line breaks. Decomposition separates an accent, hamza or madda from its letter. */
+function normalizeLines(text: string): string {
   return toLatinDigits(text)
     .replace(HONORIFIC_LIGATURES, ' ')
     .replace(SPACING_DIACRITICS, '')
@@ -47,11 +63,5 @@ export function normalizeText(text: string): string {
     .replace(INNER_APOSTROPHES, '$1')
     .replace(INNER_HAMZAS, '')
     .replace(BARI_YE, 'ے ')
-    .replace(SEPARATORS, ' ')
-    .trim();
-}
-
-/** Splits the result of `normalizeText` into its tokens. */
-export function splitTokens(normalizedText: string): string[] {
-  return normalizedText === '' ? [] : normalizedText.split(' ');
+    .replace(SEPARATORS, ' ');
 }

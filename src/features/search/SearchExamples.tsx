@@ -49,7 +49,7 @@ const EXAMPLES: SearchExample[] = [
     description: 'By sound',
     glyph: AudioLines,
   },
-  { text: 'Zamzam', scope: 'tafseerEn', description: 'In the tafseer', glyph: ScrollText },
+  { text: 'Zamzam', scope: 'all', description: 'In the tafseer', glyph: ScrollText },
   { text: '2:255', scope: 'all', description: 'By reference', glyph: Hash },
 ];
 
