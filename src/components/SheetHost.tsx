@@ -54,6 +54,11 @@ function PresentedSheet({ sheet, isOpen }: { sheet: Sheet; isOpen: boolean }): R
     return () => clearTimeout(timer);
   }, [isOpen]);
 
+  // The closing animation of a replaced sheet can end after its successor has opened.
+  function closeIfCurrent(): void {
+    if (useSheetStore.getState().sheet === sheet) closeSheet();
+  }
+
   return (
     <View
       role="dialog"
@@ -79,7 +84,7 @@ function PresentedSheet({ sheet, isOpen }: { sheet: Sheet; isOpen: boolean }): R
         enablePanDownToClose
         enableOverDrag={false}
         enableContentPanningGesture={!sheet.isTall}
-        onClose={closeSheet}
+        onClose={closeIfCurrent}
         topInset={topInset}
         style={{ marginHorizontal: Math.max((width - MAX_CONTENT_WIDTH) / 2, 0) }}
         {...(sheet.isTall
