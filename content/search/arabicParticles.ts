@@ -7,8 +7,8 @@ const STEM_START = '(?=[ٱـل]|[ء-ي][\u064b-\u0651\u0653])';
 const CONJUNCTION = new RegExp(`^(أ\u064e)?[وف]\u064e${STEM_START}`);
 /** بِ, لِ, كَ or the emphatic لَ. */
 const PREPOSITION = new RegExp(`^([بل]\u0651?\u0650|[كل]\u0651?\u064e)${STEM_START}`);
-/** After a lam the article loses its alef. A lam with a bare vowel belongs to the stem. */
-const LAM_WITH_ARTICLE = /^ل\u0651?[\u064e\u0650]ل(?![\u064e-\u0650])/;
+/** After a lam the article loses its alef. A lam with a vowel and no shadda is the stem's. */
+const LAM_WITH_ARTICLE = /^ل\u0651?[\u064e\u0650]ل(?![\u064e-\u0650](?!\u0651))/;
 const ARTICLE = /^ٱل/;
 /** The name of Allah and the relative pronouns, which do not exist without the article. */
 const INSEPARABLE_ARTICLE = /^ال(له|لهم|ذي|ل?ذين|ل?ذان|تي|لاتي|لايي)$/;

@@ -25,7 +25,10 @@ export interface SearchDocument {
   paragraphs: SearchParagraph[];
 }
 
-export function buildDocuments({ verses, tafseerBlocks }: TextContent): SearchDocument[] {
+export function buildDocuments({
+  verses,
+  tafseerBlocks,
+}: Pick<TextContent, 'verses' | 'tafseerBlocks'>): SearchDocument[] {
   return [
     ...verses.map(buildArabicDocument),
     ...verses.map((verse) => buildTranslationDocument('en', verse, verse.english)),
