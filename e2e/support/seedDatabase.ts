@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Database, SqlValue } from '@/data/database';
 
+const MANIFEST_URL = '**/audio/manifest.json';
+
 /**
  * Launches the app and applies the writes that `write` makes, in one transaction. The app shows
  * them after the next `goto`. `write` only records statements, so it cannot read.
@@ -21,15 +23,19 @@ export async function seedDatabase(
   };
   await write(recorder);
 
+  // Without a manifest to store, the app starts no transaction of its own after start-up.
+  await page.route(MANIFEST_URL, () => undefined);
   await page.goto('/');
   await page.getByRole('tab', { name: 'Home' }).waitFor();
   await page.evaluate(async (json) => {
     const query = window.previewQuery;
     if (!query) throw new Error('The preview has not opened its database');
-    await query('SAVEPOINT seed', []);
+    await query('BEGIN', []);
     for (const [sql, parameters] of JSON.parse(json) as typeof statements) {
       await query(sql, parameters);
     }
-    await query('RELEASE seed', []);
+    await query('COMMIT', []);
   }, JSON.stringify(statements));
+  await page.goto('about:blank');
+  await page.unroute(MANIFEST_URL);
 }

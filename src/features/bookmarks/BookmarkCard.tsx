@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
 import { TouchableCard } from '@/components/Card';
@@ -41,15 +42,21 @@ export function BookmarkCard({
 }: BookmarkCardProps): ReactElement {
   const database = useDatabase();
   const deleteBookmark = (): Promise<void> => removeBookmark(database, bookmark);
+  const swipeDistance = useSharedValue(0);
+
+  function openBookmark(): void {
+    if (swipeDistance.get() === 0) router.push(href);
+  }
+
   return (
     <View style={styles.row}>
       <View style={styles.cardColumn}>
-        <SwipeToDelete itemId={bookmark.id} onDelete={deleteBookmark}>
+        <SwipeToDelete itemId={bookmark.id} distance={swipeDistance} onDelete={deleteBookmark}>
           <TouchableCard
             aria-label={`${name} ${number}, ${detail}`}
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={() => void deleteBookmark()}
-            onPress={() => router.push(href)}
+            onPress={openBookmark}
             style={styles.card}
           >
             <EntryHeading name={name} number={number} detail={detail} />

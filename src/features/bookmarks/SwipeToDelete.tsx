@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/AppText';
@@ -19,15 +19,21 @@ const SLIDE_ANIMATION = { duration: DURATIONS_MS.exit };
 interface SwipeToDeleteProps {
   /** Identifies the content, so that a recycled row starts at rest. */
   itemId: string;
+  /** How far the row is from its resting position. */
+  distance: SharedValue<number>;
   /** If the item still exists when this resolves, the row slides back. */
   onDelete: () => Promise<void>;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  itemId,
+  distance,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const { colors } = useTheme();
   const windowWidth = useWindowDimensions().width;
-  const distance = useSharedValue(0);
 
   useLayoutEffect(() => distance.set(0), [distance, itemId]);
 
