@@ -1,6 +1,7 @@
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/AppProviders';
+import { useSheetStore } from '@/components/sheetStore';
 import { openDatabase } from '@/data/openDatabase';
 
 import type { TestApp } from './renderWithProviders';
@@ -14,6 +15,7 @@ export async function renderRoute(
   const database = await openDatabase(services.sqlite);
   // Start-up runs once per Services object, so a copy stands for a new process.
   const processServices = { ...services };
+  useSheetStore.setState(useSheetStore.getInitialState());
   await renderRouter('src/app', {
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={processServices}>{children}</AppProviders>,

@@ -7,19 +7,31 @@ import { useBottomInset } from '@/components/bottomInset';
 import { IconButton } from '@/components/IconButton';
 import { StarBadge } from '@/components/StarBadge';
 import { MUSHAF_PAGE_COUNT } from '@/quran/references';
+import { useTheme } from '@/theme/ThemeContext';
 import { MAX_CONTENT_WIDTH, TOUCH_TARGET } from '@/theme/tokens';
+
+const TOP_PADDING = 6;
 
 interface MushafFooterProps {
   page: number;
   onSelectPage: (page: number) => void;
+  /** Marks the edge behind which a long page scrolls. */
+  hasDivider: boolean;
   /** Shown in place of the page number, where it covers no text. */
   action: ReactNode;
 }
 
 /** The next page lies to the left, as in a printed Mushaf. */
-export function MushafFooter({ page, onSelectPage, action }: MushafFooterProps): ReactElement {
+export function MushafFooter({
+  page,
+  onSelectPage,
+  hasDivider,
+  action,
+}: MushafFooterProps): ReactElement {
+  const { colors } = useTheme();
+  const borderTopColor = hasDivider ? colors.divider : 'transparent';
   return (
-    <View style={[styles.footer, { marginBottom: useBottomInset() }]}>
+    <View style={[styles.footer, { borderTopColor, marginBottom: useBottomInset() }]}>
       <View style={styles.pageButton}>
         {page < MUSHAF_PAGE_COUNT && (
           <IconButton
@@ -55,7 +67,9 @@ const styles = StyleSheet.create({
   footer: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    height: TOUCH_TARGET,
+    height: TOUCH_TARGET + TOP_PADDING,
+    paddingTop: TOP_PADDING,
+    borderTopWidth: StyleSheet.hairlineWidth,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ import { COMPACT_MAX_FONT_SCALE } from '@/theme/tokens';
 import { MushafFooter } from './MushafFooter';
 import { MushafHeader } from './MushafHeader';
 import { MushafPage } from './MushafPage';
-import { layOutPage, type Size } from './pageLayout';
+import { layOutPage, needsScrolling, type Size } from './pageLayout';
 import { useMushafFontSize } from './useMushafFontSize';
 import { useMushafLocation, type MushafLocation } from './useMushafLocation';
 import { usePageContent, type PageContent } from './usePageContent';
@@ -39,6 +39,7 @@ export function MushafReader({ initialLocation, openedVerseId }: MushafReaderPro
   );
   const { page } = location;
   const { data: content } = usePageContent(page);
+  const layout = content && viewport && layOutPage(content.lines, viewport, fontSize);
   const selectedVerse = content?.verses.find((verse) => verse.id === location.selectedVerseId);
   // After a jump, the neighbouring pages wait until the page itself has been drawn.
   const drawnPage = useDeferredValue(content?.page ?? page, null);
@@ -81,7 +82,7 @@ export function MushafReader({ initialLocation, openedVerseId }: MushafReaderPro
     if (follow.unfollowedVerseId !== null) {
       return <FollowPill verseId={follow.unfollowedVerseId} onPress={follow.resumeFollowing} />;
     }
-    if (content && viewport && layOutPage(content.lines, viewport, fontSize).isWrapped) {
+    if (layout?.isWrapped) {
       const onPress = (): void => updateSettings({ mushafFitPage: true });
       return <Button {...buttonProps} label="Fit page" glyph={Shrink} onPress={onPress} />;
     }
@@ -99,7 +100,7 @@ export function MushafReader({ initialLocation, openedVerseId }: MushafReaderPro
       <View
         testID="mushaf-viewport"
         style={styles.viewport}
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setViewport(layout)}
+        onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
       >
         <Pager
           pageCount={MUSHAF_PAGE_COUNT}
@@ -108,7 +109,12 @@ export function MushafReader({ initialLocation, openedVerseId }: MushafReaderPro
           renderPage={renderPage}
         />
       </View>
-      <MushafFooter page={page} onSelectPage={goToPage} action={renderFooterAction()} />
+      <MushafFooter
+        page={page}
+        onSelectPage={goToPage}
+        hasDivider={layout && viewport ? needsScrolling(layout, viewport) : false}
+        action={renderFooterAction()}
+      />
     </>
   );
 }

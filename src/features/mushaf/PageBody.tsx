@@ -7,7 +7,14 @@ import type { Verse, VerseId } from '@/quran/types';
 
 import { ChapterBand } from './ChapterBand';
 import { OpeningFrame } from './OpeningFrame';
-import { canFitPage, layOutPage, type Size } from './pageLayout';
+import {
+  canFitPage,
+  getTextHeight,
+  layOutPage,
+  needsScrolling,
+  PAGE_MARGIN_LINES,
+  type Size,
+} from './pageLayout';
 import type { Line } from './pageLines';
 import { findPageRegions } from './pageRegions';
 import { ScreenReaderRegions } from './ScreenReaderRegions';
@@ -47,7 +54,6 @@ export function PageBody({
   const layout = layOutPage(content.lines, { width, height: viewport.height }, fontSize);
   const { lines, lineWidth, lineHeight } = layout;
   const regions = findPageRegions(lines);
-  const textHeight = lines.length * lineHeight;
 
   const target = regions.find((region) => region.verseId === targetVerseId);
   const targetOffset = target && Math.max(Math.floor(target.start) - 1, 0) * lineHeight;
@@ -89,7 +95,7 @@ export function PageBody({
   }
 
   const text = (
-    <View style={styles.text}>
+    <View style={[styles.text, { marginVertical: PAGE_MARGIN_LINES * lineHeight }]}>
       <ScreenReaderRegions
         regions={regions}
         verses={content.verses}
@@ -105,7 +111,7 @@ export function PageBody({
   return (
     <ScrollView
       ref={scrollRef}
-      scrollEnabled={Math.floor(textHeight) > viewport.height}
+      scrollEnabled={needsScrolling(layout, viewport)}
       onScrollBeginDrag={onScrollBeginDrag}
       contentContainerStyle={styles.content}
     >
@@ -113,7 +119,7 @@ export function PageBody({
         <OpeningFrame
           width={lineWidth + 2 * FRAME_PADDING}
           availableHeight={viewport.height}
-          textHeight={textHeight}
+          textHeight={getTextHeight(layout)}
         >
           {text}
         </OpeningFrame>

@@ -4,6 +4,8 @@ import { TEXT_VARIANTS } from '@/theme/typography';
 import { measureWords, NATURAL_GAP_EM, wrapLines, type Line } from './pageLines';
 
 const LINES_PER_PAGE = 15;
+/** Free space above the first line and below the last, for marks that reach past their line. */
+export const PAGE_MARGIN_LINES = 0.2;
 const MINIMUM_GAP_EM = 0.14;
 const MAXIMUM_GAP_EM = 2;
 /** A page's widest line takes 12 to 21 em. This floor limits the change in size between pages. */
@@ -38,7 +40,7 @@ export function canFitPage(viewport: Size): boolean {
 export function layOutPage(lines: Line[], viewport: Size, fontSize: number | null): PageLayout {
   const availableWidth = viewport.width - 2 * GUTTER;
   const readableWidth = Math.min(availableWidth, MAX_CONTENT_WIDTH);
-  const fillingLineHeight = viewport.height / LINES_PER_PAGE;
+  const fillingLineHeight = viewport.height / (LINES_PER_PAGE + 2 * PAGE_MARGIN_LINES);
   const widestLineEm = measureWidestLine(lines);
   const fittedWidthEm = Math.max(widestLineEm, MINIMUM_FITTED_LINE_WIDTH_EM);
 
@@ -71,6 +73,15 @@ export function layOutPage(lines: Line[], viewport: Size, fontSize: number | nul
     lineHeight: naturalLineHeight,
     isWrapped: true,
   };
+}
+
+/** Returns the height of the lines and the margins above and below them. */
+export function getTextHeight({ lines, lineHeight }: PageLayout): number {
+  return (lines.length + 2 * PAGE_MARGIN_LINES) * lineHeight;
+}
+
+export function needsScrolling(layout: PageLayout, viewport: Size): boolean {
+  return Math.floor(getTextHeight(layout)) > viewport.height;
 }
 
 function measureWidestLine(lines: Line[]): number {
