@@ -5,6 +5,7 @@ import { searchContent } from '@/features/search/searchContent';
 import { parseSearchQuery } from '@/features/search/searchQuery';
 
 import { prepareContent } from '../content/prepareContent';
+import { runMain } from '../launcher/processes';
 import { parseBatchRequest, type BatchResult } from './batchFormat';
 import { openContentDatabase } from './contentDatabase';
 
@@ -51,7 +52,4 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runMain(main);

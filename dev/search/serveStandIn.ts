@@ -1,4 +1,5 @@
 import { prepareContent } from '../content/prepareContent';
+import { runMain } from '../launcher/processes';
 import { readSearchIndexVersion } from './contentDatabase';
 import { SEARCH_SERVER_MODES, startSearchServer } from './searchServer';
 
@@ -12,7 +13,4 @@ async function main(): Promise<void> {
   console.log(`Search stand-in in mode ${mode} on ${server.baseUrl}`);
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runMain(main);

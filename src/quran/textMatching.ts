@@ -28,19 +28,19 @@ interface WordMatch {
   term: QueryTerm;
 }
 
-/** Highlights a phrase of several words where it occurs, and otherwise every matching word. */
+/** Highlights the query where it occurs exactly as typed, and otherwise every matching word. */
 export function findHighlight(spellings: readonly Spelling[], query: TextQuery): Highlight {
   const tokenLists = spellings.map(listTokens);
   const phraseRanges =
     tokenLists
       .map((tokens) => findPhraseRanges(tokens, query.words))
       .find((ranges) => ranges.length > 0) ?? [];
-  if (phraseRanges.length > 0 && query.words.length > 1) return highlightRanges(phraseRanges);
+  if (phraseRanges.length > 0) return highlightRanges(phraseRanges);
 
   const matches = findWordMatches(tokenLists.flat(), query.terms);
   return {
     wordIndexes: new Set(matches.map(({ wordIndex }) => wordIndex)),
-    anchorIndex: phraseRanges[0]?.firstIndex ?? findDensestAnchor(matches),
+    anchorIndex: findDensestAnchor(matches),
   };
 }
 
