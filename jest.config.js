@@ -1,9 +1,3 @@
-const NODE_TESTS = [
-  '<rootDir>/(bench|content|dev|scripts)/**/*.test.ts',
-  '<rootDir>/src/(api|data|quran)/**/*.test.ts',
-  '<rootDir>/src/**/*.node.test.ts',
-];
-
 const sharedOptions = {
   roots: ['bench', 'content', 'dev', 'scripts', 'src'].map((directory) => `<rootDir>/${directory}`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
@@ -18,7 +12,9 @@ function createPhoneProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/*.test.ts?(x)', ...NODE_TESTS.map((glob) => `!${glob}`)],
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    // The node project runs these.
+    testPathIgnorePatterns: ['<rootDir>/src/(api|data|quran)/.*\\.ts$', '\\.node\\.test\\.ts$'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: [
@@ -43,7 +39,11 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
-      testMatch: NODE_TESTS,
+      testMatch: [
+        '<rootDir>/(bench|content|dev|scripts)/**/*.test.ts',
+        '<rootDir>/src/(api|data|quran)/**/*.test.ts',
+        '<rootDir>/src/**/*.node.test.ts',
+      ],
       transform: { '\\.tsx?$': '<rootDir>/dev/testing/transformTypeScript.js' },
     },
     createPhoneProject('ios'),
