@@ -35,7 +35,7 @@ pub async fn import_export(
         return Ok(ImportOutcome::Unchanged { version });
     }
 
-    delete_index(&mut transaction).await?;
+    let deleted_document_count = delete_index(&mut transaction).await?;
     let document_count = insert_records(&mut transaction, reader).await?;
     ensure!(
         document_count == header.document_count,
@@ -47,6 +47,13 @@ pub async fn import_export(
         .await?;
     transaction.commit().await?;
 
+    if deleted_document_count > 0 {
+        // The deletion leaves empty GIN pages, from which PostgreSQL takes common words for rare
+        // ones. A query of many words then runs ten times slower.
+        sqlx::raw_sql("REINDEX INDEX CONCURRENTLY search_documents_lexemes_index")
+            .execute(&mut *connection)
+            .await?;
+    }
     // Removes the previous rows and merges the GIN pending list, which every search would scan.
     sqlx::raw_sql("VACUUM ANALYZE search_documents, search_paragraphs, search_tokens")
         .execute(connection)
@@ -54,17 +61,17 @@ pub async fn import_export(
     Ok(ImportOutcome::Imported { version })
 }
 
-/// TRUNCATE would block searches until the import commits.
-async fn delete_index(connection: &mut PgConnection) -> sqlx::Result<()> {
-    sqlx::query!(
-        "WITH documents AS (DELETE FROM search_documents),
+/// Returns the number of documents deleted. TRUNCATE would block searches until the import commits.
+async fn delete_index(connection: &mut PgConnection) -> sqlx::Result<u64> {
+    let result = sqlx::query!(
+        "WITH version AS (DELETE FROM search_index),
               paragraphs AS (DELETE FROM search_paragraphs),
               tokens AS (DELETE FROM search_tokens)
-         DELETE FROM search_index"
+         DELETE FROM search_documents"
     )
     .execute(connection)
     .await?;
-    Ok(())
+    Ok(result.rows_affected())
 }
 
 /// Returns the number of documents inserted.

@@ -2,13 +2,13 @@
 
 use std::collections::BTreeMap;
 
-use rustc_hash::FxHashMap;
+use rustc_hash::{FxHashMap, FxHashSet};
 use serde::Serialize;
 use sqlx::PgConnection;
 use sqlx::types::Json;
 
 use super::export::{Document, ExportParagraph, TokenForms};
-use super::lexeme::{format_form_lexeme, format_token_lexeme};
+use super::lexeme::{format_form_lexeme, format_pair_lexeme, format_token_lexeme};
 use super::paragraph::Paragraph;
 use super::scope::TextScope;
 
@@ -65,7 +65,7 @@ impl TokenTable {
             })
     }
 
-    /// Counts the tokens of one document, and returns its lexemes.
+    /// Counts the tokens of one document, and returns the lexemes of the tokens and their forms.
     fn add_text(&mut self, scope: TextScope, normalized_text: &str) -> Vec<String> {
         let mut occurrence_counts = FxHashMap::<&str, u32>::default();
         for token in normalized_text.split_ascii_whitespace() {
@@ -122,6 +122,8 @@ impl DocumentBatch {
             });
         }
         let (normalized_text, paragraph_end_offsets) = join_tokens(&document.paragraphs);
+        let mut lexemes = tokens.add_text(scope, &normalized_text);
+        lexemes.extend(list_pair_lexemes(scope, &normalized_text));
         let (block_id, to_verse) = document
             .block
             .map(|block| (block.id, block.to_verse))
@@ -133,7 +135,7 @@ impl DocumentBatch {
             block_id,
             to_verse,
             phonetic_key: document.phonetic_key,
-            lexemes: tokens.add_text(scope, &normalized_text),
+            lexemes,
             normalized_text,
             paragraph_end_offsets,
         });
@@ -165,6 +167,16 @@ impl DocumentBatch {
         .await?;
         Ok(())
     }
+}
+
+fn list_pair_lexemes(scope: TextScope, normalized_text: &str) -> FxHashSet<String> {
+    let mut lexemes = FxHashSet::default();
+    for spelling in normalized_text.lines() {
+        let tokens = spelling.split_ascii_whitespace();
+        let pairs = tokens.clone().zip(tokens.skip(1));
+        lexemes.extend(pairs.map(|(first, second)| format_pair_lexeme(scope, first, second)));
+    }
+    lexemes
 }
 
 /// Returns the columns `normalized_text` and `paragraph_end_offsets`.

@@ -6,6 +6,7 @@ use crate::index::vocabulary::Vocabulary;
 
 /// Bounds the work per request, since each correction scans the vocabularies.
 const MAX_CORRECTION_COUNT: usize = 5;
+const MIN_JOINED_WORD_LENGTH: usize = 2;
 /// One unit of cost weighs as much as a word being e^0.8 times as frequent.
 const COST_WEIGHT: f64 = 0.8;
 
@@ -28,16 +29,38 @@ pub fn correct_words(words: &[QueryWord], vocabularies: &[&Vocabulary]) -> Optio
         .copied()
         .filter(|vocabulary| known_words.iter().all(|word| word.has_match(vocabulary)))
         .collect();
-    words
-        .iter()
-        .map(|word| {
-            if is_known(word) {
-                Some(word.text.clone())
-            } else {
-                find_correction(&word.text, &candidate_vocabularies).map(str::to_owned)
-            }
+    let mut corrected_texts = Vec::new();
+    for word in words {
+        if is_known(word) {
+            corrected_texts.push(word.text.clone());
+        } else if let Some(correction) = find_correction(&word.text, &candidate_vocabularies) {
+            corrected_texts.push(correction.to_owned());
+        } else {
+            let halves = split_joined_words(&word.text, &candidate_vocabularies)?;
+            corrected_texts.extend(halves.map(str::to_owned));
+        }
+    }
+    Some(corrected_texts)
+}
+
+/// Finds two words that were typed without the space between them, as is common in Urdu.
+fn split_joined_words<'a>(
+    typed_word: &'a str,
+    vocabularies: &[&Vocabulary],
+) -> Option<[&'a str; 2]> {
+    let is_word = |vocabulary: &Vocabulary, text: &str| {
+        !vocabulary.find_entries(text, false).is_empty()
+            && text.chars().filter(|letter| letter.is_alphabetic()).count()
+                >= MIN_JOINED_WORD_LENGTH
+    };
+    typed_word
+        .char_indices()
+        .map(|(index, _)| [&typed_word[..index], &typed_word[index..]])
+        .find(|halves| {
+            vocabularies
+                .iter()
+                .any(|vocabulary| halves.iter().all(|half| is_word(vocabulary, half)))
         })
-        .collect()
 }
 
 fn find_correction<'a>(typed_word: &str, vocabularies: &[&'a Vocabulary]) -> Option<&'a str> {

@@ -54,11 +54,9 @@ async fn run_search(
 ) -> Result<SearchResponse, ApiError> {
     let (mut transaction, snapshot) = state.search_index.begin_read().await?;
     // A query in Arabic or Urdu letters is searched as text, even in phonetic mode.
-    let response = if parameters.phonetic && parameters.q.is_ascii() {
-        phonetic_search::search_by_sound(&mut transaction, snapshot, parameters).await?
+    if parameters.phonetic && parameters.q.is_ascii() {
+        phonetic_search::search_by_sound(&mut transaction, snapshot, parameters).await
     } else {
-        text_search::search_text(&mut transaction, &snapshot, parameters).await?
-    };
-    transaction.commit().await?;
-    Ok(response)
+        Ok(text_search::search_text(&mut transaction, &snapshot, parameters).await?)
+    }
 }

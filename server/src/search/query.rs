@@ -6,11 +6,15 @@
 
 use rustc_hash::FxHashMap;
 
-use crate::index::lexeme::{format_form_lexeme, format_token_lexeme, quote_lexeme};
+use crate::index::lexeme::{
+    format_form_lexeme, format_pair_lexeme, format_token_lexeme, quote_lexeme,
+};
 use crate::index::scope::TextScope;
 use crate::index::vocabulary::Vocabulary;
 
 const MIN_PREFIX_LENGTH: usize = 3;
+/// More pairs would not narrow the candidates for a phrase any further.
+const MAX_PAIR_COUNT: usize = 8;
 
 pub struct QueryWord {
     pub text: String,
@@ -45,15 +49,15 @@ impl QueryWord {
     }
 }
 
-/// `texts` and `stems` are aligned by index.
-pub fn build_query_words(texts: Vec<String>, stems: Vec<Option<String>>) -> Vec<QueryWord> {
+/// `stems` is aligned with `texts`, or empty when no word is English.
+pub fn build_query_words(texts: Vec<String>, stems: &[Option<String>]) -> Vec<QueryWord> {
     let word_count = texts.len();
-    let words = texts.into_iter().zip(stems).enumerate();
+    let words = texts.into_iter().enumerate();
     words
-        .map(|(index, (text, stem))| QueryWord {
+        .map(|(index, text)| QueryWord {
             is_prefix: index + 1 == word_count && text.chars().count() >= MIN_PREFIX_LENGTH,
+            stem: stems.get(index).cloned().flatten(),
             text,
-            stem,
         })
         .collect()
 }
@@ -105,14 +109,23 @@ impl<'a> ScopeQuery<'a> {
         format!(" {} ", self.phrase.join(" "))
     }
 
+    /// A tsquery for the documents that may hold the phrase.
+    pub fn format_phrase_tsquery(&self) -> String {
+        let pairs = self.phrase.windows(2).take(MAX_PAIR_COUNT);
+        let operands: Vec<String> = pairs
+            .map(|pair| quote_lexeme(&format_pair_lexeme(self.scope, pair[0], pair[1])))
+            .collect();
+        operands.join(" & ")
+    }
+
     /// A tsquery for the documents in which every word matches exactly.
     pub fn format_exact_tsquery(&self) -> String {
         self.join_operands(|word| self.quote_token(&word.text))
     }
 
-    /// A tsquery for the documents in which every word matches loosely.
+    /// A tsquery for the documents in which every word matches loosely, but not every word exactly.
     pub fn format_loose_tsquery(&self) -> String {
-        self.join_operands(|word| {
+        let loose_tsquery = self.join_operands(|word| {
             let wildcard = if word.is_prefix { ":*" } else { "" };
             let form = quote_lexeme(&format_form_lexeme(self.scope, &word.text));
             let mut alternatives = vec![self.quote_token(&word.text) + wildcard, form + wildcard];
@@ -120,7 +133,8 @@ impl<'a> ScopeQuery<'a> {
             let other_inflections = inflections.filter(|&token| token != word.text);
             alternatives.extend(other_inflections.map(|token| self.quote_token(token)));
             format!("({})", alternatives.join(" | "))
-        })
+        });
+        format!("{loose_tsquery} & !({})", self.format_exact_tsquery())
     }
 
     /// The indexes in `distinct_words` of the words that match `token` loosely.

@@ -23,7 +23,7 @@ pub struct Hit<'a> {
     pub query: &'a ScopeQuery<'a>,
 }
 
-/// Finds every document in which all words match, once per rank that it reaches.
+/// Finds every document in which all words match.
 pub async fn find_word_hits<'a>(
     connection: &mut PgConnection,
     queries: &'a [ScopeQuery<'a>],
@@ -65,7 +65,7 @@ pub async fn find_phrase_hits<'a>(
 ) -> sqlx::Result<Vec<Hit<'a>>> {
     let tsqueries: Vec<_> = queries
         .iter()
-        .map(ScopeQuery::format_exact_tsquery)
+        .map(ScopeQuery::format_phrase_tsquery)
         .collect();
     let phrases: Vec<_> = queries.iter().map(ScopeQuery::format_phrase).collect();
     // OFFSET 0 keeps the sort below the filter, so no text is read once the limit is reached.
@@ -74,13 +74,13 @@ pub async fn find_phrase_hits<'a>(
              SELECT verse_index
              FROM (
                SELECT verse_index, normalized_text FROM search_documents
-               WHERE lexemes @@ exact::tsquery
+               WHERE lexemes @@ pairs::tsquery
                ORDER BY verse_index OFFSET 0
              ) AS candidate
              WHERE strpos(normalized_text, phrase) > 0
              ORDER BY verse_index LIMIT $3
            ) AS "verse_indexes!"
-           FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS query (exact, phrase, position)
+           FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS query (pairs, phrase, position)
            ORDER BY position"#,
         &tsqueries,
         &phrases,

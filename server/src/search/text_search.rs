@@ -77,6 +77,9 @@ async fn stem_words(
     connection: &mut PgConnection,
     texts: Vec<String>,
 ) -> sqlx::Result<Vec<QueryWord>> {
+    if !texts.iter().any(|text| text.is_ascii()) {
+        return Ok(build_query_words(texts, &[]));
+    }
     let stems = sqlx::query_scalar!(
         "SELECT stem_english_word(word)
          FROM unnest($1::text[]) WITH ORDINALITY AS query (word, position)
@@ -85,7 +88,7 @@ async fn stem_words(
     )
     .fetch_all(connection)
     .await?;
-    Ok(build_query_words(texts, stems))
+    Ok(build_query_words(texts, &stems))
 }
 
 /// Lists the phrases in which one word is replaced by one of its own forms. Someone who types by
@@ -107,7 +110,7 @@ async fn fetch_arabic_variants(
     let variants = replacements.into_iter().map(|replacement| {
         let mut variant = texts.clone();
         variant[replacement.word_index as usize] = replacement.form;
-        build_query_words(variant, vec![None; texts.len()])
+        build_query_words(variant, &[])
     });
     Ok(variants.collect())
 }

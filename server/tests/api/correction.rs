@@ -50,6 +50,16 @@ async fn corrects_an_urdu_letter_with_the_same_sound(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn separates_two_words_typed_without_a_space(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["A loyal friend"]).await;
+
+    assert_eq!(
+        search_correction(&app, "loyalfriend", "en").await,
+        "loyal friend"
+    );
+}
+
+#[sqlx::test]
 async fn prefers_the_more_frequent_of_equally_near_words(pool: PgPool) {
     let app = TestApp::with_english_verses(&pool, &["might", "night night", "right"]).await;
 
