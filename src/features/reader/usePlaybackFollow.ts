@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
-import { usePlayingVerseId } from '@/features/audio/usePlayback';
+import { useIsPlayerOpen, usePlayingVerseId } from '@/features/audio/usePlayback';
 import { getVerseIndex, getVerseReference } from '@/quran/references';
 import type { VerseId } from '@/quran/types';
 
@@ -30,10 +30,12 @@ export function usePlaybackFollow({
   showVerse,
 }: PlaybackFollowOptions): PlaybackFollow {
   const playingVerseId = usePlayingVerseId();
+  const isPlayerOpen = useIsPlayerOpen();
   const isFocused = useIsFocused();
   const [isFollowing, setIsFollowing] = useState(playingVerseId === openedVerseId);
   const [lastPlayedId, setLastPlayedId] = useState(playingVerseId);
 
+  if (!isPlayerOpen && lastPlayedId !== null) setLastPlayedId(null);
   if (playingVerseId !== null && playingVerseId !== lastPlayedId) {
     setLastPlayedId(playingVerseId);
     const isUserChoice = lastPlayedId === null || !isNextVerse(lastPlayedId, playingVerseId);
