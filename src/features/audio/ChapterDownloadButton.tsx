@@ -32,10 +32,9 @@ export function ChapterDownloadButton({
   const [requestedChapter, setRequestedChapter] = useState<number | null>(null);
   const name = getChapter(chapter).nameLatin;
 
-  async function startDownload(): Promise<void> {
+  function startDownload(): void {
     setRequestedChapter(chapter);
-    await requestDownload(chapter);
-    setRequestedChapter(null);
+    void requestDownload(chapter).then(() => setRequestedChapter(null));
   }
 
   const openOptions = (): void => void manageDownload(chapter);

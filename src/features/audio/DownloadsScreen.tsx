@@ -61,7 +61,11 @@ function StorageSummary(): ReactElement {
           Used on this phone
         </AppText>
       </View>
-      <Button label="Delete all" variant="secondaryDestructive" onPress={confirmDeleteAll} />
+      <Button
+        label="Delete all"
+        variant="secondaryDestructive"
+        onPress={() => void confirmDeleteAll()}
+      />
     </Card>
   );
 }
