@@ -8,7 +8,7 @@ import { collectTokens, type SearchDocument } from './documents';
 export type WordForms = Map<string, Set<string>>;
 
 /** A dagger alef that stands for an unwritten alef, and not one on a waw or ya that replaces it. */
-const DAGGER_ALEF = /(?<![وى])\u0670/g;
+const DAGGER_ALEF = /(?<![وى])\u0670/;
 
 export function buildWordForms(documents: SearchDocument[]): Record<FormLanguage, WordForms> {
   return {
@@ -31,14 +31,24 @@ function buildArabicForms(documents: SearchDocument[]): WordForms {
       if (uthmani !== ordinary && ordinaryWords.has(uthmani)) return;
       addForms(wordForms, uthmani, stripParticles(uthmani, hafsWord));
 
-      // People often write the alef that both spellings omit: رحمان for رحمن.
-      const withAlefs = normalizeText(hafsWord.replace(DAGGER_ALEF, 'ا'));
-      if (withAlefs !== ordinary) {
-        addForms(wordForms, uthmani, [withAlefs, ...stripParticles(withAlefs, hafsWord)]);
+      // People often write alefs in their own way: رحمان for رحمن, السموات for السماوات.
+      for (const variant of listAlefVariants(hafsWord).map(normalizeText)) {
+        if (variant !== ordinary) {
+          addForms(wordForms, uthmani, [variant, ...stripParticles(variant, hafsWord)]);
+        }
       }
     });
   }
   return wordForms;
+}
+
+/** Lists the word with each of its dagger alefs either written in full or left out. */
+function listAlefVariants(hafsWord: string): string[] {
+  const [firstPart = '', ...laterParts] = hafsWord.split(DAGGER_ALEF);
+  return laterParts.reduce(
+    (starts, part) => starts.flatMap((start) => [`${start}${part}`, `${start}ا${part}`]),
+    [firstPart],
+  );
 }
 
 /**

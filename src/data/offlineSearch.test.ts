@@ -38,6 +38,7 @@ describe('matching', () => {
     ['two words that the Uthmani text joins', 'يا آدم', 'ar', '2:33'],
     ['an Arabic word behind particles', 'عصر', 'ar', '103:1'],
     ['an alef that neither spelling writes', 'الرحمان', 'ar', '1:1'],
+    ['a spelling between the two', 'السموات', 'ar', '2:33'],
     ['an English inflection', 'elephants', 'en', '105:1'],
     ['an unfinished last word', 'companions elep', 'en', '105:1'],
     ['stop words alone', 'be and it is', 'en', '36:82'],

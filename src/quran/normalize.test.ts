@@ -37,6 +37,7 @@ test.each([
   ['ta marbuta and Urdu ha', 'رحمة رحمۃ رحمہ', 'رحمه رحمه رحمه'],
   ['Urdu kaf', 'کتاب', 'كتاب'],
   ['a missing space after bari ye', 'ہےاور', 'هے اور'],
+  ['a number joined to an Arabic word', 'أحد١', 'احد 1'],
   ['an honorific ligature', 'محمد ﷺ', 'محمد'],
 ])('normalizes %s', (_, text, expected) => {
   expect(normalizeText(text)).toBe(expected);

@@ -9,8 +9,8 @@ const IGNORED_CHARACTERS = /[\p{M}\p{Lm}\p{Cf}]/gu;
 const INNER_APOSTROPHES = /([a-z])['`‘’′]+(?=[a-z])/g;
 /** Spellings differ in the seat of a hamza inside a word. A final one tells ماء from ما. */
 const INNER_HAMZAS = /ء+(?=\p{L})/gu;
-/** Bari ye only ends a word, and Urdu typists often omit the space after it. */
-const BARI_YE = /ے/g;
+/** Typists often omit the space after a bari ye, which only ends a word, and before a number. */
+const FINAL_LETTERS = /ے|[\u0621-\u06d3](?=\d)/g;
 const SEPARATORS = /[^\p{L}\p{Nd}\n]+/gu;
 
 const CANONICAL_LETTERS: Record<string, string> = {
@@ -62,6 +62,6 @@ function normalizeLines(text: string): string {
     .replace(VARIANT_LETTERS, (letter) => CANONICAL_LETTERS[letter] ?? letter)
     .replace(INNER_APOSTROPHES, '$1')
     .replace(INNER_HAMZAS, '')
-    .replace(BARI_YE, 'ے ')
+    .replace(FINAL_LETTERS, '$& ')
     .replace(SEPARATORS, ' ');
 }

@@ -9,6 +9,17 @@ test('normalizes a text query', () => {
   });
 });
 
+test.each(['ٱللَّهُ ٱلصَّمَدُ ﴿٢﴾', 'ٱللَّهُ ٱلصَّمَدُ (112:2)'])(
+  'drops the number after the pasted verse %s',
+  (text) => {
+    expect(parseSearchQuery(text, 'ar', false)).toMatchObject({ query: { q: 'الله الصمد' } });
+  },
+);
+
+test('keeps a typed number', () => {
+  expect(parseSearchQuery('بدر 313', 'all', false)).toMatchObject({ query: { q: 'بدر 313' } });
+});
+
 test('treats blank text as no query', () => {
   expect(parseSearchQuery('  ', 'all', false).status).toBe('empty');
 });

@@ -7,6 +7,8 @@ import { isRightToLeft } from '@/quran/textDirection';
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 2000;
 
+const ARABIC_VOWEL_MARK = /[\u064b-\u0652]/;
+
 export type SearchQuery = Pick<SearchRequest, 'q' | 'scope' | 'phonetic'>;
 
 export type ParsedQuery =
@@ -19,7 +21,7 @@ export function parseSearchQuery(
   isPhoneticOn: boolean,
 ): ParsedQuery {
   if (text.trim() === '') return { status: 'empty' };
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeQuery(text);
   if (countCharacters(normalizedText) < MIN_QUERY_LENGTH) return { status: 'tooShort' };
   if (countCharacters(normalizedText) > MAX_QUERY_LENGTH) return { status: 'tooLong' };
 
@@ -29,6 +31,12 @@ export function parseSearchQuery(
   }
   if (phoneticQuery.length < MIN_QUERY_LENGTH) return { status: 'tooShort' };
   return { status: 'valid', query: { q: phoneticQuery, scope: 'ar', phonetic: true } };
+}
+
+/** Arabic with vowel marks was pasted, often with a verse number that the indexed text lacks. */
+function normalizeQuery(text: string): string {
+  const normalizedText = normalizeText(text);
+  return ARABIC_VOWEL_MARK.test(text) ? normalizedText.replace(/( \d+){1,2}$/, '') : normalizedText;
 }
 
 function countCharacters(text: string): number {
