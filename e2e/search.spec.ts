@@ -6,7 +6,6 @@ import { startSearchServer, type SearchServer } from '../dev/search/searchServer
 import { expect, skipWithoutRealContent, test } from './support/fixtures';
 
 const testWithStandIn = test.extend<{ searchServer: SearchServer }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   async searchServer({}, provide) {
     const searchIndexVersion = await readSearchIndexVersion(readPreparedContent().databasePath);
     const server = await startSearchServer({ searchIndexVersion, mode: 'fixed' });

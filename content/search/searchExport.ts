@@ -1,6 +1,6 @@
 import { appendFileSync, writeFileSync } from 'node:fs';
 
-import { FORM_LANGUAGES, type FormLanguage } from '@/data/searchSchema';
+import { FORM_LANGUAGES, type FormLanguage } from '@/data/contentSchema';
 import { TEXT_SCOPES } from '@/quran/searchResults';
 
 import { computeSha256 } from '../files';

@@ -7,7 +7,7 @@ import {
   SEARCH_TABLES,
   SPELLING_SEPARATOR,
   type FormLanguage,
-} from '@/data/searchSchema';
+} from '@/data/contentSchema';
 
 import type { TextContent } from '../types';
 import { buildDocuments, collectTokens, type SearchDocument } from './documents';

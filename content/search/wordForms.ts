@@ -1,4 +1,4 @@
-import type { FormLanguage } from '@/data/searchSchema';
+import type { FormLanguage } from '@/data/contentSchema';
 import { normalizeText, splitTokens } from '@/quran/normalize';
 
 import { stripParticles } from './arabicParticles';

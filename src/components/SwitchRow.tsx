@@ -14,6 +14,7 @@ interface SwitchRowProps {
   description?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +24,7 @@ export function SwitchRow({
   description,
   isOn,
   onChange,
+  maxFontScale,
   style,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
@@ -41,7 +43,9 @@ export function SwitchRow({
       style={({ pressed }) => [styles.row, style, pressed && styles.pressed]}
     >
       <View style={styles.labels}>
-        <AppText variant="label">{label}</AppText>
+        <AppText variant="label" maxFontScale={maxFontScale}>
+          {label}
+        </AppText>
         {description && (
           <AppText variant="caption" color="secondaryText">
             {description}

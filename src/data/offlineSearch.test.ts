@@ -51,9 +51,12 @@ describe('matching', () => {
     expect(await search('elephant orphan', 'en')).toEqual({ items: [], total: 0 });
   });
 
-  test('completes no word but the last', async () => {
-    expect(await findRefs('elep companions', 'en')).toEqual([]);
-  });
+  test.each(['elep companions', 'elep companions elep'])(
+    'completes no word but the last of "%s"',
+    async (text) => {
+      expect(await findRefs(text, 'en')).toEqual([]);
+    },
+  );
 
   test('corrects no spelling', async () => {
     expect(await findRefs('elephnat', 'en')).toEqual([]);

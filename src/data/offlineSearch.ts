@@ -16,7 +16,7 @@ import { findHighlight, type TextQuery } from '@/quran/textMatching';
 import type { SqlExecutor } from './database';
 import { selectBestParagraph, selectParagraphScores, type ParagraphScore } from './paragraphSearch';
 import { searchPhoneticKeys, type PhoneticMatch } from './phoneticSearch';
-import { SPELLING_SEPARATOR } from './searchSchema';
+import { SPELLING_SEPARATOR } from './contentSchema';
 import { selectTextMatches, type TextMatch } from './textSearch';
 import { selectVerse } from './verses';
 

@@ -3,7 +3,7 @@ import { TAFSEER_SCOPES, type TafseerScope } from '@/quran/searchResults';
 
 import type { SqlExecutor } from './database';
 import { formatLooseTerm, quoteFtsString } from './queryTerms';
-import { MAX_PARAGRAPH_COUNT, PARAGRAPH_TABLES } from './searchSchema';
+import { MAX_PARAGRAPH_COUNT, PARAGRAPH_TABLES } from './contentSchema';
 import type { TextMatch } from './textSearch';
 
 /** How many of the query's distinct words a paragraph holds. */

@@ -2,7 +2,7 @@ import type { TextScope } from '@/quran/searchResults';
 import type { QueryTerm, TextQuery } from '@/quran/textMatching';
 
 import type { SqlExecutor } from './database';
-import { ENGLISH_SCOPES, FORM_LANGUAGES, type FormLanguage } from './searchSchema';
+import { ENGLISH_SCOPES, FORM_LANGUAGES, type FormLanguage } from './contentSchema';
 
 /** The last word of a query may be incomplete. A shorter prefix would match too many words. */
 const MIN_PREFIX_LENGTH = 3;
@@ -20,7 +20,8 @@ export async function buildTextQuery(
 ): Promise<TextQuery> {
   const distinctWords = [...new Set(words)];
   const lastWord = words.at(-1) ?? '';
-  const prefix = lastWord.length >= MIN_PREFIX_LENGTH ? lastWord : null;
+  const isRepeated = words.indexOf(lastWord) < words.length - 1;
+  const prefix = lastWord.length >= MIN_PREFIX_LENGTH && !isRepeated ? lastWord : null;
   const formLanguage = FORM_LANGUAGES[scope];
   const variantRows = [
     ...(ENGLISH_SCOPES.includes(scope) ? await selectInflections(database, distinctWords) : []),

@@ -9,7 +9,7 @@ import type { TextQuery } from '@/quran/textMatching';
 
 import type { SqlExecutor } from './database';
 import { buildTextQuery, formatLooseTerm, quoteFtsString } from './queryTerms';
-import { SEARCH_TABLES } from './searchSchema';
+import { SEARCH_TABLES } from './contentSchema';
 
 /** Best first. The server ranks by the same rules. */
 const MATCH_RANKS = ['phrase', 'exactWords', 'looseWords'] as const;

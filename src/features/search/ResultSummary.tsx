@@ -44,6 +44,7 @@ function formatResultCount(total: number): string {
 const styles = StyleSheet.create({
   summary: {
     flex: 1,
+    paddingVertical: 6,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { SearchField } from '@/components/SearchField';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useKeyboardHeight } from '@/components/useKeyboardHeight';
 import type { SearchScope } from '@/quran/searchResults';
-import { GUTTER } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, GUTTER } from '@/theme/tokens';
 
 import { ReferenceCard } from './ReferenceCard';
 import { ResultSummary } from './ResultSummary';
@@ -62,7 +62,12 @@ export function SearchScreen(): ReactElement {
           results={isSearching ? search.results : null}
           isLoading={isSearching && search.isLoading}
         />
-        <SwitchRow label="Phonetic" isOn={isPhoneticOn} onChange={setIsPhoneticOn} />
+        <SwitchRow
+          label="Phonetic"
+          isOn={isPhoneticOn}
+          onChange={setIsPhoneticOn}
+          maxFontScale={COMPACT_MAX_FONT_SCALE}
+        />
       </View>
       {typedReference?.kind === 'verse' && (
         <ReferenceCard reference={typedReference.reference} scope={scope} />
