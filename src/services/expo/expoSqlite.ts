@@ -30,7 +30,9 @@ export function createExpoSqlite(contentAssetId: number): SqliteService {
     copyBundledFile: (fileName) =>
       importDatabaseFromAssetAsync(fileName, { assetId: contentAssetId }, directory.uri),
     listFiles: async () => (directory.exists ? directory.list().map((file) => file.name) : []),
-    renameFile: async (fileName, newFileName) => new File(directory, fileName).rename(newFileName),
+    // `move` is atomic within a directory; `rename` copies the file on Android 7.
+    renameFile: (fileName, newFileName) =>
+      new File(directory, fileName).move(new File(directory, newFileName)),
     deleteFile: async (fileName) => new File(directory, fileName).delete(),
     openFile: (fileName) => openConnection(fileName, directory),
   };
