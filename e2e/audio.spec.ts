@@ -146,8 +146,6 @@ test.describe('on a bad network', () => {
   test.use({ allowsNetworkErrors: true });
 
   const faultyTest = test.extend<{ server: AudioServer }>({
-    // Playwright reads a fixture's dependencies from its destructured parameter.
-    // eslint-disable-next-line no-empty-pattern
     async server({}, provide) {
       const server = await startAudioServer([
         { chapter: 36, content: createAudioBytes(5_000_000) },

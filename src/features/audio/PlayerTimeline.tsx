@@ -58,6 +58,7 @@ export function PlayerTimeline({ track, onPress, onSeek }: PlayerTimelineProps):
   });
 
   const name = getChapter(track.chapter).nameLatin;
+  const isDragging = dragPositionMs !== null;
   const positionMs = dragPositionMs ?? track.positionMs;
   const fraction = track.durationMs > 0 ? Math.min(positionMs / track.durationMs, 1) : 0;
   const verseNumber = findVerseNumber(track.verseStartsMs, positionMs);
@@ -88,13 +89,13 @@ export function PlayerTimeline({ track, onPress, onSeek }: PlayerTimelineProps):
           role="button"
           aria-label={`Now playing: ${[name, verseLabel].filter(Boolean).join(', ')}`}
           onPress={onPress}
-          style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.button, pressed && !isDragging && styles.pressed]}
         >
           <View style={styles.titles}>
-            <AppText variant="strongDetail" {...COMPACT_TEXT} style={styles.name}>
+            <AppText variant="strongDetail" {...COMPACT_TEXT}>
               {name}
             </AppText>
-            <AppText variant="caption" color="secondaryText" {...COMPACT_TEXT}>
+            <AppText variant="caption" color="secondaryText" {...COMPACT_TEXT} style={styles.verse}>
               {verseLabel}
             </AppText>
           </View>
@@ -110,7 +111,7 @@ export function PlayerTimeline({ track, onPress, onSeek }: PlayerTimelineProps):
               <View
                 style={[
                   styles.thumb,
-                  dragPositionMs !== null && styles.draggedThumb,
+                  isDragging && styles.draggedThumb,
                   { left: `${fraction * 100}%`, backgroundColor: colors.accent },
                 ]}
               />
@@ -131,7 +132,7 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, justifyContent: 'center', gap: 3, paddingVertical: 8, userSelect: 'none' },
   pressed: { opacity: 0.7 },
   titles: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  name: { flexShrink: 1 },
+  verse: { flex: 1 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   time: { fontVariant: ['tabular-nums'] },
   duration: { textAlign: 'right' },

@@ -1,7 +1,12 @@
 import { createStore } from 'zustand';
 
 import { fetchAudioManifest } from '@/api/audioClient';
-import { replaceAudioFiles, selectAudioFiles, type AudioFile } from '@/data/audioManifest';
+import {
+  replaceAudioFiles,
+  selectAudioFiles,
+  type AudioFile,
+  type TimedAudioFile,
+} from '@/data/audioManifest';
 import type { Database } from '@/data/database';
 import { HttpStatusError } from '@/services/fileStorage';
 import type { NetworkService } from '@/services/services';
@@ -18,6 +23,20 @@ interface ManifestState {
 
 export function isUnavailable({ files }: ManifestState, chapter: number): boolean {
   return files !== null && !files.has(chapter);
+}
+
+async function fetchAudioFiles(apiBaseUrl: string): Promise<TimedAudioFile[]> {
+  try {
+    const entries = await fetchAudioManifest(apiBaseUrl);
+    return entries.map(({ chapter, bytes, sha256, timings = [] }) => ({
+      chapter,
+      bytes,
+      checksum: sha256,
+      timings,
+    }));
+  } catch (error) {
+    throw new AudioError(error instanceof HttpStatusError ? 'server' : 'connection', error);
+  }
 }
 
 /** The server's list of audio files, stored so that sizes and timings are known offline. */
@@ -69,15 +88,7 @@ export class AudioManifest {
 
   private async fetchAndSave(): Promise<void> {
     this.nextRefreshAt = Date.now() + RETRY_DELAY_MS;
-    const entries = await fetchAudioManifest(this.services.apiBaseUrl).catch((error: unknown) => {
-      throw new AudioError(error instanceof HttpStatusError ? 'server' : 'connection', error);
-    });
-    const files = entries.map(({ chapter, bytes, sha256, timings = [] }) => ({
-      chapter,
-      bytes,
-      checksum: sha256,
-      timings,
-    }));
+    const files = await fetchAudioFiles(this.services.apiBaseUrl);
     await replaceAudioFiles(this.database, files).catch((error: unknown) => {
       throw new AudioError('storage', error);
     });

@@ -86,10 +86,14 @@ export async function manageDownload(chapter: number): Promise<void> {
   if (!download) return;
   const name = getChapter(chapter).nameLatin;
   const status = describeDownload(download, connection);
+  const pendingMessage =
+    download.state === 'queued'
+      ? status
+      : 'It continues while Rehal is open, and resumes if it is interrupted.';
   const isDone = download.state === 'done';
   const choice = await requestChoice({
     title: isDone ? `${name} is downloaded` : `Downloading ${name}`,
-    message: isDone ? `It plays offline and uses ${status} on this phone.` : status,
+    message: isDone ? `It plays offline and uses ${status} on this phone.` : pendingMessage,
     cancelLabel: isDone ? 'Keep' : 'Close',
     choices: [
       ...(isWaitingForWifi(download, connection)

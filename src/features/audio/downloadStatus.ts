@@ -4,8 +4,8 @@ import { needsCellularConsent, type Connection } from './downloadRules';
 import { formatByteCount, formatByteProgress } from './formatAudio';
 
 export const FAILURE_MESSAGES: Record<DownloadFailure, string> = {
-  connection: 'No connection to the server.',
-  timeout: 'The connection stopped responding.',
+  connection: 'No connection.',
+  timeout: 'The connection stalled.',
   server: 'The server had a problem.',
   unavailable: 'The server no longer has this audio.',
   truncated: 'The server sent an incomplete file.',

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { closeSheet } from '@/components/sheetStore';
 import { SheetHost } from '@/components/SheetHost';
@@ -27,6 +28,11 @@ async function expectButton(name: string | RegExp) {
 
 async function expectText(text: string | RegExp) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+function setAppState(state: AppStateStatus) {
+  Object.assign(AppState, { currentState: state });
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
 }
 
 beforeEach(async () => {
@@ -118,6 +124,19 @@ describe('the download button', () => {
 
     await expectButton('Downloaded: Ya-Sin');
   });
+});
+
+test('a download that breaks while the app is suspended continues on return', async () => {
+  server.setFault(36, { kind: 'stall', offset: 120_000 });
+  await pressButton('Download Ya-Sin');
+  await screen.findByRole('button', { name: 'Downloading, 40%: Ya-Sin' });
+  setAppState('background');
+  server.setFault(36, { kind: 'drop', offset: 120_000 });
+  await waitFor(() => expect(app.services.fileStorage.listFiles()).toEqual([]));
+  server.setFault(36, null);
+  setAppState('active');
+
+  await expectButton('Downloaded: Ya-Sin');
 });
 
 describe('on mobile data', () => {

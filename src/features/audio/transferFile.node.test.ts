@@ -19,6 +19,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  jest.useRealTimers();
   await harness.process.terminate();
   await server.close();
 });
@@ -116,6 +117,21 @@ test('a stalled transfer times out', async () => {
   await failDownload({ kind: 'stall', offset: FAULT_OFFSET });
 
   expect(harness.queue.getDownload(36)).toMatchObject({ state: 'failed', error: 'timeout' });
+});
+
+test('a slow transfer does not time out while bytes keep arriving', async () => {
+  const { downloadFile } = harness.fileStorage;
+  jest.spyOn(harness.fileStorage, 'downloadFile').mockImplementation(async (url, path, options) => {
+    for (const writtenByteCount of [1, 2]) {
+      jest.advanceTimersByTime(harness.limits.stallTimeoutMs - 1);
+      options.onProgress(writtenByteCount);
+    }
+    await downloadFile(url, path, options);
+  });
+  jest.useFakeTimers({ doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate'] });
+  await harness.download(36);
+
+  await expectCompleteFile();
 });
 
 test('a server that ignores Range sends the file once', async () => {
