@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
+import { hideToast } from './toastStore';
+
 export interface Sheet {
   /** The sheet's accessible name. */
   label: string;
@@ -28,6 +30,8 @@ export const useSheetStore = create<SheetState>(() => ({
 /** Opens `sheet` above the navigator, in place of any other. */
 export function openSheet(sheet: Sheet): void {
   closeSheet();
+  // An earlier toast would cover the sheet's buttons.
+  hideToast();
   useSheetStore.setState(({ sheetKey }) => ({ sheet, isOpen: true, sheetKey: sheetKey + 1 }));
 }
 
