@@ -5,7 +5,9 @@
 export function keepCoveredScreensLaidOut(): void {
   const styleElement = document.createElement('style');
   styleElement.textContent = `
-    [inert][style*='display: none'] {
+    /* A covered stack screen, and an inactive tab. */
+    [inert][style*='display: none'],
+    [style*='z-index: -1'][style*='display: none'] {
       display: flex !important;
       visibility: hidden;
       opacity: 0;

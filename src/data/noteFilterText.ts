@@ -27,17 +27,17 @@ function normalizeWithSymbols(text: string): string {
     .join(' ');
 }
 
-/** The result is stored with each note, because normalizing megabytes per keystroke is too slow. */
+/**
+ * Returns the distinct terms of `body`, one per line. The result is stored with each note, because
+ * normalizing megabytes when the list opens is too slow.
+ */
 export function createFilterText(body: string): string {
-  // Appending "quran" lets that spelling find "Qur’an".
-  const joinedWords = normalizeText(body.match(WORD_WITH_APOSTROPHE)?.join(' ') ?? '');
-  return `${normalizeWithSymbols(body)}\n${joinedWords}`;
+  // Adding "quran" lets that spelling find "Qur’an".
+  const joinedWords = (body.match(WORD_WITH_APOSTROPHE) ?? []).map(normalizeText);
+  return [...new Set([...createFilterTerms(body), ...joinedWords])].join('\n');
 }
 
 /** A note matches `filter` when its filter text contains every term. */
 export function createFilterTerms(filter: string): string[] {
-  return filter
-    .split(/\s+/)
-    .map(normalizeWithSymbols)
-    .filter((term) => term !== '');
+  return [...new Set(filter.split(/\s+/))].map(normalizeWithSymbols).filter((term) => term !== '');
 }

@@ -1,6 +1,12 @@
 import { openTestDatabase } from '@dev/testing/testDatabase';
 
-import { selectNoteSummaries, upsertNote, upsertNoteDraft } from './notes';
+import {
+  deleteNote,
+  selectNoteFilterTexts,
+  selectNoteSummaries,
+  upsertNote,
+  upsertNoteDraft,
+} from './notes';
 
 const NOTE = { id: 'first', verseId: '2:255', body: 'Saved\nSecond line', updatedAt: 1000 };
 
@@ -44,4 +50,13 @@ test('a verse with a note and a draft has one summary, the draft’s', async () 
   expect(await selectNoteSummaries(database)).toMatchObject([
     { firstLine: 'Newer', isDraft: true },
   ]);
+});
+
+test('a deleted note leaves none of its words in the filter texts', async () => {
+  const database = await openTestDatabase();
+  await upsertNote(database, NOTE);
+
+  await deleteNote(database, NOTE.verseId);
+
+  expect(await selectNoteFilterTexts(database)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import type { VerseId } from '@/quran/types';
 
 import type { Database, SqlExecutor } from './database';
-import { createFilterTerms, createFilterText } from './noteFilterText';
+import { createFilterText } from './noteFilterText';
 
 export interface NoteDraft {
   verseId: VerseId;
@@ -26,8 +26,13 @@ export interface NoteSummary {
   isDraft: boolean;
 }
 
-/** More characters than a row shows on the widest screen. */
-const EXCERPT_LENGTH = 200;
+export interface NoteFilterText {
+  verseId: VerseId;
+  filterText: string;
+}
+
+/** 200 characters are more than a row shows on the widest screen. */
+const FIRST_LINE = /^.{0,200}/u;
 
 export async function selectNoteVerseIds(database: SqlExecutor): Promise<VerseId[]> {
   const rows = await database.selectAll<{ verseId: VerseId }>(
@@ -50,36 +55,31 @@ export async function selectNoteBodies(
 
 /** Returns one summary per verse, most recently changed first. */
 export async function selectNoteSummaries(database: SqlExecutor): Promise<NoteSummary[]> {
-  const rows = await database.selectAll<NoteDraft & { isDraft: 0 | 1 }>(
-    `SELECT verse_id AS verseId, updated_at AS updatedAt, 1 AS isDraft,
-       substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS body
-     FROM note_drafts
-     UNION ALL
-     SELECT verse_id, updated_at, 0, substr(body, 1, ${EXCERPT_LENGTH})
-     FROM notes WHERE verse_id NOT IN (SELECT verse_id FROM note_drafts)
-     ORDER BY updatedAt DESC, verseId`,
+  const drafts = await selectNoteDrafts(database);
+  const notes = await database.selectAll<Omit<NoteSummary, 'isDraft'>>(
+    `SELECT verse_id AS verseId, first_line AS firstLine, updated_at AS updatedAt FROM notes
+     WHERE verse_id NOT IN (SELECT verse_id FROM note_drafts) ORDER BY updated_at DESC`,
   );
-  return rows.map(({ verseId, updatedAt, isDraft, body }) => ({
-    verseId,
-    updatedAt,
-    isDraft: isDraft === 1,
-    firstLine: body.split(/[\r\n]/, 1)[0] ?? '',
-  }));
+  return [
+    ...drafts.map(({ body, ...draft }) => ({
+      ...draft,
+      firstLine: getFirstLine(body),
+      isDraft: true,
+    })),
+    ...notes.map((note) => ({ ...note, isDraft: false })),
+  ].sort((left, right) => right.updatedAt - left.updatedAt);
 }
 
-/** Returns the verses whose saved note or draft contains every word of `filter`. */
-export async function selectMatchingNoteVerseIds(
-  database: SqlExecutor,
-  filter: string,
-): Promise<Set<VerseId>> {
-  const rows = await database.selectAll<{ verseId: VerseId }>(
-    `SELECT verse_id AS verseId
-     FROM (SELECT verse_id, filter_text FROM notes
-           UNION ALL SELECT verse_id, filter_text FROM note_drafts)
-     WHERE NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(filter_text, value) = 0)`,
-    [JSON.stringify(createFilterTerms(filter))],
+/** Returns the filter text of every saved note and every draft. */
+export async function selectNoteFilterTexts(database: SqlExecutor): Promise<NoteFilterText[]> {
+  const drafts = await selectNoteDrafts(database);
+  const notes = await database.selectAll<NoteFilterText>(
+    'SELECT verse_id AS verseId, filter_text AS filterText FROM note_filter_texts',
   );
-  return new Set(rows.map((row) => row.verseId));
+  return [
+    ...drafts.map(({ verseId, body }) => ({ verseId, filterText: createFilterText(body) })),
+    ...notes,
+  ];
 }
 
 /** Also deletes the verse's draft. An existing note keeps its ID and creation time. */
@@ -87,13 +87,17 @@ export function upsertNote(database: Database, note: Note): Promise<void> {
   const { id, verseId, body, updatedAt } = note;
   return database.runTransaction(async (transaction) => {
     await transaction.run(
-      `INSERT INTO notes (id, verse_id, created_at, updated_at, body, filter_text)
+      `INSERT INTO notes (id, verse_id, created_at, updated_at, first_line, body)
        VALUES (?, ?, ?, ?, ?, ?)
        ON CONFLICT (verse_id) DO UPDATE
-       SET updated_at = excluded.updated_at, body = excluded.body, filter_text = excluded.filter_text
+       SET updated_at = excluded.updated_at, first_line = excluded.first_line, body = excluded.body
        WHERE body != excluded.body`,
-      [id, verseId, updatedAt, updatedAt, body, createFilterText(body)],
+      [id, verseId, updatedAt, updatedAt, getFirstLine(body), body],
     );
+    await transaction.run('REPLACE INTO note_filter_texts (verse_id, filter_text) VALUES (?, ?)', [
+      verseId,
+      createFilterText(body),
+    ]);
     await deleteNoteDraft(transaction, verseId);
   });
 }
@@ -102,17 +106,29 @@ export function upsertNote(database: Database, note: Note): Promise<void> {
 export function deleteNote(database: Database, verseId: VerseId): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.run('DELETE FROM notes WHERE verse_id = ?', [verseId]);
+    await transaction.run('DELETE FROM note_filter_texts WHERE verse_id = ?', [verseId]);
     await deleteNoteDraft(transaction, verseId);
   });
 }
 
 export function upsertNoteDraft(database: SqlExecutor, draft: NoteDraft): Promise<void> {
-  return database.run(
-    'REPLACE INTO note_drafts (verse_id, updated_at, body, filter_text) VALUES (?, ?, ?, ?)',
-    [draft.verseId, draft.updatedAt, draft.body, createFilterText(draft.body)],
-  );
+  return database.run('REPLACE INTO note_drafts (verse_id, updated_at, body) VALUES (?, ?, ?)', [
+    draft.verseId,
+    draft.updatedAt,
+    draft.body,
+  ]);
 }
 
 export function deleteNoteDraft(database: SqlExecutor, verseId: VerseId): Promise<void> {
   return database.run('DELETE FROM note_drafts WHERE verse_id = ?', [verseId]);
+}
+
+function selectNoteDrafts(database: SqlExecutor): Promise<NoteDraft[]> {
+  return database.selectAll<NoteDraft>(
+    'SELECT verse_id AS verseId, updated_at AS updatedAt, body FROM note_drafts',
+  );
+}
+
+function getFirstLine(body: string): string {
+  return FIRST_LINE.exec(body.trim())?.[0] ?? '';
 }

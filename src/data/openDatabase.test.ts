@@ -18,8 +18,9 @@ const USER_ROWS = {
   last_position: [1, 'tafseerUr', '7:103', null, 12, 1000],
   verse_bookmarks: ['verse-bookmark-id', '2:255', 'en', 1000],
   page_bookmarks: ['page-bookmark-id', 50, 1000],
-  notes: ['note-id', '2:255', 1000, 2000, 'یاد رکھیں', 'ياد ركهيں'],
-  note_drafts: ['1:1', 3000, 'Unsaved', 'unsaved'],
+  notes: ['note-id', '2:255', 1000, 2000, 'یاد رکھیں', 'یاد رکھیں'],
+  note_filter_texts: ['2:255', 'ياد ركهيں'],
+  note_drafts: ['1:1', 3000, 'unsaved'],
 };
 const NEXT_MIGRATIONS = [...USER_MIGRATIONS, 'CREATE TABLE tags (name TEXT NOT NULL) STRICT'];
 

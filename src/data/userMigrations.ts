@@ -44,15 +44,22 @@ CREATE TABLE notes (
   verse_id TEXT NOT NULL UNIQUE,
   created_at INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
-  body TEXT NOT NULL,
-  filter_text TEXT NOT NULL -- The body in the form that the Notes filter compares.
+  first_line TEXT NOT NULL,
+  body TEXT NOT NULL
+) STRICT;
+
+-- With this index and the next table, listing and filtering notes read no body.
+CREATE INDEX note_summaries ON notes (updated_at, verse_id, first_line);
+
+CREATE TABLE note_filter_texts (
+  verse_id TEXT PRIMARY KEY,
+  filter_text TEXT NOT NULL
 ) STRICT;
 
 CREATE TABLE note_drafts (
   verse_id TEXT PRIMARY KEY,
   updated_at INTEGER NOT NULL,
-  body TEXT NOT NULL,
-  filter_text TEXT NOT NULL
+  body TEXT NOT NULL
 ) STRICT;
 
 CREATE TABLE audio_downloads (

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/bottomInset';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { EmptyState, ErrorState, LoadingState } from '@/components/states';
 import { useKeyboardHeight } from '@/components/useKeyboardHeight';
+import type { NoteSummary } from '@/data/notes';
 import { goBack } from '@/features/navigation/goBack';
 import { getChaptersHref } from '@/features/navigation/hrefs';
 import { useSettings } from '@/features/preferences/settingsStore';
@@ -21,13 +22,13 @@ import { useNoteList, type NoteList } from './useNoteList';
 
 export function NotesScreen(): ReactElement {
   const [filter, setFilter] = useState('');
-  const { data: list, isError, refetch } = useNoteList(filter);
+  const { list, isError, retry } = useNoteList(filter);
   const defaultLanguage = useSettings((settings) => settings.defaultLanguage);
   const keyboardHeight = useKeyboardHeight();
 
   function renderBody(): ReactElement {
     if (isError) {
-      return <ErrorState message="Your notes couldn’t be read." onRetry={() => void refetch()} />;
+      return <ErrorState message="Your notes couldn’t be read." onRetry={retry} />;
     }
     if (!list) return <LoadingState />;
     if (list.totalCount === 0) {
@@ -52,8 +53,7 @@ export function NotesScreen(): ReactElement {
         />
       );
     }
-    // The key returns the list to its top when the filter changes.
-    return <NoteRows key={list.filter} list={list} />;
+    return <NoteRows notes={list.notes} filter={filter} />;
   }
 
   return (
@@ -72,19 +72,28 @@ export function NotesScreen(): ReactElement {
   );
 }
 
-const NoteRows = memo(function NoteRows({ list }: { list: NoteList }): ReactElement {
+function NoteRows({ notes, filter }: { notes: NoteSummary[]; filter: string }): ReactElement {
+  const listRef = useRef<FlashListRef<NoteSummary>>(null);
   const paddingBottom = useBottomInset() + GUTTER;
+
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
+
   return (
     <FlashList
-      data={list.notes}
+      ref={listRef}
+      data={notes}
       keyExtractor={(note) => note.verseId}
-      renderItem={({ item }) => <NoteRow note={item} />}
+      renderItem={renderNote}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
     />
   );
-});
+}
+
+function renderNote({ item }: { item: NoteSummary }): ReactElement {
+  return <NoteRow note={item} />;
+}
 
 function formatNoteCount({ notes, totalCount }: NoteList): string {
   if (totalCount === 0) return '';

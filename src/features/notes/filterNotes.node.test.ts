@@ -1,7 +1,12 @@
 import { openTestDatabase } from '@dev/testing/testDatabase';
 
 import { loadChapters } from '@/data/chapters';
-import { selectNoteSummaries, upsertNote, upsertNoteDraft } from '@/data/notes';
+import {
+  selectNoteFilterTexts,
+  selectNoteSummaries,
+  upsertNote,
+  upsertNoteDraft,
+} from '@/data/notes';
 
 import { filterNotes } from './filterNotes';
 
@@ -17,7 +22,11 @@ async function findVerseIds(filter: string, notes: Bodies, drafts: Bodies = {}) 
   for (const [verseId, body] of Object.entries(drafts)) {
     await upsertNoteDraft(database, { verseId, body, updatedAt: 0 });
   }
-  const matches = await filterNotes(database, await selectNoteSummaries(database), filter);
+  const matches = filterNotes(
+    await selectNoteSummaries(database),
+    await selectNoteFilterTexts(database),
+    filter,
+  );
   return matches.map((note) => note.verseId).sort();
 }
 

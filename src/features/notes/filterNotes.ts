@@ -1,6 +1,6 @@
 import { getChapters } from '@/data/chapters';
-import type { SqlExecutor } from '@/data/database';
-import { selectMatchingNoteVerseIds, type NoteSummary } from '@/data/notes';
+import { createFilterTerms } from '@/data/noteFilterText';
+import type { NoteFilterText, NoteSummary } from '@/data/notes';
 import { normalizeText } from '@/quran/normalize';
 import { formatVerseId, getVerseReference } from '@/quran/references';
 import type { VerseId } from '@/quran/types';
@@ -10,13 +10,18 @@ import { parseVerseQuery } from '@/quran/verseQuery';
 const REFERENCE_CHARACTERS = /^[\p{L}\p{M}\p{Nd}\p{Cf}\s:.'‘’-]+$/u;
 
 /** Returns the notes whose text or reference matches `filter`, in their given order. */
-export async function filterNotes(
-  database: SqlExecutor,
+export function filterNotes(
   notes: NoteSummary[],
+  filterTexts: NoteFilterText[],
   filter: string,
-): Promise<NoteSummary[]> {
-  if (filter.trim() === '') return notes;
-  const textMatches = await selectMatchingNoteVerseIds(database, filter);
+): NoteSummary[] {
+  const terms = createFilterTerms(filter);
+  if (terms.length === 0) return notes;
+  const textMatches = new Set(
+    filterTexts
+      .filter(({ filterText }) => terms.every((term) => filterText.includes(term)))
+      .map(({ verseId }) => verseId),
+  );
   const isReference = REFERENCE_CHARACTERS.test(filter) && normalizeText(filter) !== '';
   if (!isReference) return notes.filter(({ verseId }) => textMatches.has(verseId));
 

@@ -1,43 +1,57 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
 
 import { useDatabase } from '@/data/DatabaseContext';
-import { selectNoteSummaries, type NoteSummary } from '@/data/notes';
+import { selectNoteFilterTexts, selectNoteSummaries, type NoteSummary } from '@/data/notes';
 
 import { filterNotes } from './filterNotes';
 import { useNoteStore } from './noteStore';
 
 export interface NoteList {
-  /** The filter that `notes` results from, which lags behind the field while a read runs. */
-  filter: string;
   notes: NoteSummary[];
   totalCount: number;
 }
 
-export function useNoteList(filter: string): UseQueryResult<NoteList> {
+interface NoteListResult {
+  /** Null while it loads. */
+  list: NoteList | null;
+  isError: boolean;
+  retry: () => void;
+}
+
+const QUERY_OPTIONS = { placeholderData: keepPreviousData, structuralSharing: false, gcTime: 0 };
+
+export function useNoteList(filter: string): NoteListResult {
   const database = useDatabase();
-  const queryClient = useQueryClient();
   const revision = useNoteStore((state) => state.revision);
+  // Below the editor, the list would otherwise be read again at each draft write.
   const isFocused = useIsFocused();
-  return useQuery({
-    queryKey: ['notes', revision, filter],
-    queryFn: async () => {
-      const allNotes = await queryClient.fetchQuery({
-        queryKey: ['notes', revision],
-        queryFn: () => selectNoteSummaries(database),
-      });
-      const notes = await filterNotes(database, allNotes, filter);
-      return { filter, notes, totalCount: allNotes.length };
-    },
-    // Below the editor, the list would otherwise be read again at each draft write.
+  const summaryQuery = useQuery({
+    ...QUERY_OPTIONS,
+    queryKey: ['noteSummaries', revision],
+    queryFn: () => selectNoteSummaries(database),
     enabled: isFocused,
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
-    gcTime: 0,
   });
+  // The filter texts can be megabytes, so they load after the list and before anything is typed.
+  const filterTextQuery = useQuery({
+    ...QUERY_OPTIONS,
+    queryKey: ['noteFilterTexts', revision],
+    queryFn: () => selectNoteFilterTexts(database),
+    enabled: isFocused && summaryQuery.isFetched,
+  });
+
+  const summaries = summaryQuery.data;
+  const filterTexts = filter === '' ? null : filterTextQuery.data;
+  const list = useMemo(() => {
+    if (!summaries || filterTexts === undefined) return null;
+    const notes = filterTexts ? filterNotes(summaries, filterTexts, filter) : summaries;
+    return { notes, totalCount: summaries.length };
+  }, [summaries, filterTexts, filter]);
+
+  return {
+    list,
+    isError: summaryQuery.isError || filterTextQuery.isError,
+    retry: () => void Promise.all([summaryQuery.refetch(), filterTextQuery.refetch()]),
+  };
 }
