@@ -7,6 +7,7 @@ import { JumpBaseline } from './bench/JumpBaseline';
 import { ignoreRetargetedClicks } from './preview/previewClicks';
 import { overrideFontScale } from './preview/previewFontScale';
 import { keepCoveredScreensLaidOut } from './preview/previewScreens';
+import { maintainListPositionAtTop } from './preview/previewScrolling';
 import { createPreviewServices } from './preview/previewServices';
 import { SingleTabGate } from './preview/SingleTabGate';
 
@@ -16,6 +17,7 @@ if (!apiBaseUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the previ
 
 if (window.previewFontScale) overrideFontScale(window.previewFontScale);
 keepCoveredScreensLaidOut();
+maintainListPositionAtTop();
 ignoreRetargetedClicks();
 
 const services = createPreviewServices(apiBaseUrl);

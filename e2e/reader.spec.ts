@@ -151,6 +151,14 @@ test('the verses before a jump can be scrolled to', async ({ page }) => {
   await expectAtTop(getVerseCard(page, '2:281'));
 });
 
+test('the link above a chapter opens the previous one', async ({ page }) => {
+  await page.goto('/read/en/112/1');
+
+  await page.getByRole('button', { name: 'Previous chapter, Al-Masad' }).tap();
+
+  await expectAtTop(page.getByRole('article', { name: 'Chapter 111' }));
+});
+
 test('the same verse stays on top after a size change', async ({ page }) => {
   await page.goto('/read/en/2/153');
   await getVerseCard(page, '2:152').waitFor({ state: 'attached' });

@@ -15,9 +15,9 @@ import { formatVerseId, getVerseReference } from '@/quran/references';
 import type { VerseId } from '@/quran/types';
 import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 
-import { AnchoredList, type AnchoredListHandle } from './AnchoredList';
 import { FloatingControls } from './FloatingControls';
 import { FollowPill } from './FollowPill';
+import { AnchoredList, type AnchoredListHandle } from './list/AnchoredList';
 import { JumpRail } from './rail/JumpRail';
 import type { RailStops } from './rail/railGeometry';
 import type { ReaderContent, ReaderContentQuery } from './readerContent';
@@ -111,7 +111,7 @@ function LoadedView<Row extends ReaderRow>({
 
   return (
     <View style={styles.view}>
-      <View style={styles.column} testID="reader-list">
+      <View style={styles.column}>
         <AnchoredList
           key={listKey}
           ref={listRef}

@@ -1,11 +1,12 @@
 import { getVerseCount } from '@/quran/references';
+import { getTranslation } from '@/quran/sections';
 import type { Language, Verse } from '@/quran/types';
 
 export interface ReaderRow {
   /** Unique in a chapter's list. */
   key: string;
-  /** Rows of one type share recycled views and a height estimate. */
-  type: string;
+  /** A rough, low figure in dp. It decides how many rows mount at once, never where one is. */
+  estimatedHeight: number;
   /** With `paragraphIndex`, the reading position while this row is at the top. */
   verseNumber: number;
   paragraphIndex: number | null;
@@ -26,12 +27,27 @@ export type TranslationRow = ChapterRow | VerseRow;
 
 export const CHAPTER_HEADING_KEY = 'chapterHeading';
 
+const CHAPTER_ROW_HEIGHT = 100;
+const VERSE_CARD_FRAME_HEIGHT = 120;
+const HEIGHT_PER_CHARACTER = 0.6;
+
+export function estimateTextHeight(text: string): number {
+  return text.length * HEIGHT_PER_CHARACTER;
+}
+
 function createChapterRow(
   type: ChapterRow['type'],
   chapter: number,
   verseNumber: number,
 ): ChapterRow {
-  return { key: type, type, chapter, verseNumber, paragraphIndex: null };
+  return {
+    key: type,
+    type,
+    estimatedHeight: CHAPTER_ROW_HEIGHT,
+    chapter,
+    verseNumber,
+    paragraphIndex: null,
+  };
 }
 
 export function createOpeningRows(chapter: number): ChapterRow[] {
@@ -55,6 +71,8 @@ export function createTranslationRows(
   const verseRows = verses.map((verse): VerseRow => ({
     key: getVerseRowKey(verse.number),
     type: 'verse',
+    estimatedHeight:
+      VERSE_CARD_FRAME_HEIGHT + estimateTextHeight(verse.arabic + getTranslation(verse, language)),
     verseNumber: verse.number,
     paragraphIndex: null,
     verse,

@@ -18,9 +18,7 @@ function renderRow(row: TafseerRow): ReactElement {
       return <BlockHeader block={row.block} />;
     case 'verseGroup':
       return <VerseGroup row={row} />;
-    case 'heading':
-    case 'body':
-    case 'quotation':
+    case 'paragraph':
       return <Paragraph row={row} />;
     default:
       return <ChapterRowView row={row} />;

@@ -4,6 +4,7 @@ import {
   CHAPTER_HEADING_KEY,
   createClosingRow,
   createOpeningRows,
+  estimateTextHeight,
   type ChapterRow,
   type ReaderRow,
 } from '@/features/reader/readerRows';
@@ -12,6 +13,9 @@ import type { TafseerParagraph, Verse } from '@/quran/types';
 
 /** About eight lines of Arabic. A block's verses are split into rows of at most this length. */
 export const MAX_VERSE_GROUP_LENGTH = 520;
+
+const BLOCK_HEADER_HEIGHT = 50;
+const PARAGRAPH_SPACING = 24;
 
 /** The top of the card that holds a block's Arabic verses. */
 export interface BlockHeaderRow extends ReaderRow {
@@ -28,7 +32,7 @@ export interface VerseGroupRow extends ReaderRow {
 }
 
 export interface ParagraphRow extends ReaderRow {
-  type: TafseerParagraph['kind'];
+  type: 'paragraph';
   block: BlockContent;
   paragraph: TafseerParagraph;
   paragraphIndex: number;
@@ -65,6 +69,7 @@ function createBlockHeaderRow(block: BlockContent): BlockHeaderRow {
   return {
     key: getBlockHeaderKey(block),
     type: 'blockHeader',
+    estimatedHeight: BLOCK_HEADER_HEIGHT,
     verseNumber: block.fromVerse,
     paragraphIndex: null,
     block,
@@ -75,6 +80,7 @@ function createVerseGroupRows(block: BlockContent): VerseGroupRow[] {
   return groupVerses(block.verses).map((verses, groupIndex, groups) => ({
     key: `verseGroup:${block.fromVerse}:${groupIndex}`,
     type: 'verseGroup',
+    estimatedHeight: estimateTextHeight(verses.map(({ arabic }) => arabic).join(' ')),
     verseNumber: block.fromVerse,
     paragraphIndex: null,
     block,
@@ -93,7 +99,8 @@ function createParagraphRows(block: BlockContent): ParagraphRow[] {
     verseNumber = verseStart?.verseNumber ?? verseNumber;
     return {
       key: getParagraphKey(block, paragraphIndex),
-      type: paragraph.kind,
+      type: 'paragraph',
+      estimatedHeight: PARAGRAPH_SPACING + estimateTextHeight(paragraph.text),
       verseNumber,
       paragraphIndex,
       block,
