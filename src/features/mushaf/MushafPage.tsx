@@ -1,7 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, LoadingState } from '@/components/states';
+import { ErrorState } from '@/components/states';
 
 import { PageBody, type PageBodyProps } from './PageBody';
 import { usePageContent } from './usePageContent';
@@ -11,11 +11,7 @@ interface MushafPageProps extends Omit<PageBodyProps, 'content'> {
   isCurrent: boolean;
 }
 
-export const MushafPage = memo(function MushafPage({
-  page,
-  isCurrent,
-  ...bodyProps
-}: MushafPageProps): ReactElement {
+export function MushafPage({ page, isCurrent, ...bodyProps }: MushafPageProps): ReactElement {
   const { data: content, isError, refetch } = usePageContent(page);
   return (
     <View role="group" aria-label={`Page ${page}`} aria-hidden={!isCurrent} style={styles.page}>
@@ -23,9 +19,8 @@ export const MushafPage = memo(function MushafPage({
       {isError && (
         <ErrorState message="This page could not be read." onRetry={() => void refetch()} />
       )}
-      {!content && !isError && <LoadingState />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ page: { flex: 1 } });

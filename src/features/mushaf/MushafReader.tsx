@@ -42,7 +42,7 @@ export function MushafReader({ initialLocation, openedVerseId }: MushafReaderPro
   const layout = content && viewport && layOutPage(content.lines, viewport, fontSize);
   const selectedVerse = content?.verses.find((verse) => verse.id === location.selectedVerseId);
   // After a jump, the neighbouring pages wait until the page itself has been drawn.
-  const drawnPage = useDeferredValue(content?.page ?? page, null);
+  const drawnPage = useDeferredValue(page, null);
   useSavePage(content);
 
   const openActions = useCallback(

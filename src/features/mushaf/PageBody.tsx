@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -37,7 +37,8 @@ export interface PageBodyProps {
   onScrollBeginDrag: () => void;
 }
 
-export function PageBody({
+/** Memoized, so that a page turn does not render the words of the two pages again. */
+export const PageBody = memo(function PageBody({
   content,
   viewport,
   selectedVerseId,
@@ -128,7 +129,7 @@ export function PageBody({
       )}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },

@@ -13,6 +13,7 @@ import type { VerseId, VerseReference } from '@/quran/types';
 import { GUTTER, LIST_GAP } from '@/theme/tokens';
 
 import { parsePageNumber } from './pageNumber';
+import { usePrefetchPage } from './usePageContent';
 
 const TITLE = 'Go to page';
 
@@ -50,12 +51,15 @@ function GoToPage({ currentChapter, onSelectPage, onSelectVerse }: GoToPageProps
 }
 
 function PageForm({ onSubmit }: { onSubmit: (page: number) => void }): ReactElement {
+  const prefetchPage = usePrefetchPage();
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
 
   function changeText(newText: string): void {
     setText(newText);
     setIsInvalid(false);
+    const page = parsePageNumber(newText);
+    if (page !== null) void prefetchPage(page);
   }
 
   function submitText(): void {

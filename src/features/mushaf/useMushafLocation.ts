@@ -1,10 +1,12 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { showToast } from '@/components/toastStore';
 import { useDatabase } from '@/data/DatabaseContext';
 import { selectVerse } from '@/data/verses';
 import { usePlaybackFollow, type PlaybackFollow } from '@/features/reader/usePlaybackFollow';
 import type { VerseId } from '@/quran/types';
+
+import { usePrefetchPage } from './usePageContent';
 
 export interface MushafLocation {
   page: number;
@@ -30,12 +32,20 @@ export function useMushafLocation(
   openedVerseId: VerseId,
 ): MushafNavigation {
   const database = useDatabase();
+  const prefetchPage = usePrefetchPage();
+  const latestTargetRef = useRef(initialLocation);
   const [location, setLocation] = useState(initialLocation);
+
+  /** Loads the page first, so that it replaces the current one without a blank frame between. */
+  async function moveTo(target: MushafLocation): Promise<void> {
+    latestTargetRef.current = target;
+    await prefetchPage(target.page);
+    if (latestTargetRef.current === target) setLocation(target);
+  }
 
   function showVerse(verseId: VerseId, selectedVerseId: VerseId | null): void {
     selectVerse(database, verseId).then(
-      ({ mushafPage }) =>
-        setLocation({ page: mushafPage, selectedVerseId, targetVerseId: verseId }),
+      ({ mushafPage }) => moveTo({ page: mushafPage, selectedVerseId, targetVerseId: verseId }),
       () => showToast({ tone: 'error', message: 'That page could not be opened.' }),
     );
   }
@@ -56,7 +66,7 @@ export function useMushafLocation(
     }, [stopFollowing]),
     goToPage(page) {
       stopFollowing();
-      setLocation({ page, selectedVerseId: null, targetVerseId: null });
+      void moveTo({ page, selectedVerseId: null, targetVerseId: null });
     },
     goToVerse(verseId) {
       stopFollowing();

@@ -1,4 +1,9 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { SqlExecutor } from '@/data/database';
 import { useDatabase } from '@/data/DatabaseContext';
@@ -23,13 +28,17 @@ async function loadPageContent(database: SqlExecutor, page: number): Promise<Pag
   return { page, lines: printedLines.map(parseLine), verses: [firstVerse, ...laterVerses] };
 }
 
-/** After `page` changes, `data` stays the previous page's until the new one has loaded. */
+function createPageQuery(database: SqlExecutor, page: number): UseQueryOptions<PageContent> {
+  return { queryKey: ['mushafPage', page], queryFn: () => loadPageContent(database, page) };
+}
+
 export function usePageContent(page: number): UseQueryResult<PageContent> {
+  return useQuery(createPageQuery(useDatabase(), page));
+}
+
+/** The returned function never rejects: a failure shows when the page is drawn. */
+export function usePrefetchPage(): (page: number) => Promise<void> {
   const database = useDatabase();
-  return useQuery({
-    queryKey: ['mushafPage', page],
-    queryFn: () => loadPageContent(database, page),
-    placeholderData: keepPreviousData,
-    structuralSharing: false,
-  });
+  const queryClient = useQueryClient();
+  return (page) => queryClient.prefetchQuery(createPageQuery(database, page));
 }

@@ -101,13 +101,10 @@ function Words({ words, fontSize }: WordsProps): ReactElement[] {
   const { colors } = useTheme();
   // The explicit height keeps the tallest marks unclipped in a line that is lower than the text.
   const lineHeight = Math.round(fontSize * TEXT_VARIANTS.quran.lineHeightRatio);
-  const sizeStyle = { fontSize, lineHeight, height: lineHeight };
+  const wordStyle = [styles.word, { fontSize, lineHeight, height: lineHeight, color: colors.text }];
+  const ornamentStyle = [wordStyle, { color: colors.accent }];
   return words.map(({ text, isOrnament }, index) => (
-    <Text
-      key={index}
-      allowFontScaling={false}
-      style={[styles.word, sizeStyle, { color: isOrnament ? colors.accent : colors.text }]}
-    >
+    <Text key={index} allowFontScaling={false} style={isOrnament ? ornamentStyle : wordStyle}>
       {text}
     </Text>
   ));
