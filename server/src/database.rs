@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use sqlx::migrate::Migrator;
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
-use sqlx::{AssertSqlSafe, Connection, PgConnection, PgPool};
+use sqlx::{AssertSqlSafe, ConnectOptions, Connection, PgConnection, PgPool};
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
@@ -71,7 +71,9 @@ impl From<sqlx::Error> for ConnectionError {
 
 /// Opens one connection, for the subcommands that run once.
 pub async fn connect(options: &PgConnectOptions) -> Result<PgConnection, ConnectionError> {
-    let connection = tokio::time::timeout(CONNECT_TIMEOUT, PgConnection::connect_with(options))
+    // An import's statements are slow by design, and would each be logged as a warning.
+    let options = options.clone().disable_statement_logging();
+    let connection = tokio::time::timeout(CONNECT_TIMEOUT, PgConnection::connect_with(&options))
         .await
         .map_err(|_| ConnectionError::Unreachable(format!("no answer in {CONNECT_TIMEOUT:?}")))??;
     Ok(connection)

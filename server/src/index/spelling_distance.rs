@@ -7,6 +7,7 @@ use rustc_hash::FxHashMap;
 /// Costs are in tenths of one arbitrary edit.
 pub type Cost = u32;
 
+pub const SAME_SOUND_COST: Cost = 3;
 const REPEATED_LETTER_COST: Cost = 4;
 const TRANSPOSITION_COST: Cost = 6;
 const OMITTED_VOWEL_COST: Cost = 6;
@@ -20,10 +21,11 @@ const SUBSTITUTION_COST: Cost = 12;
 const FIRST_LETTER_COST: Cost = 3;
 
 const VOWELS: [char; 10] = ['a', 'e', 'i', 'o', 'u', 'y', 'ا', 'و', 'ي', 'ے'];
-/// Space-separated groups of letters that are mistaken for each other.
+// Space-separated groups of letters that are mistaken for each other.
+const SAME_SOUNDS: &str = "سصث زذضظ تط حه";
 const SIMILAR_SOUNDS: [&str; 2] = [
     "aeiouy ckq csz dt bp fv vw gj jz mn",
-    "سصث زذضظ دضڈ دذ تطٹ ته تث حه حخ قك اعء اي اه يے نں رڑ",
+    "دضڈ دذ تطٹ ته تث حخ قك اعء اي اه يے نں رڑ",
 ];
 const KEYBOARD_ROWS: [&str; 3] = ["qwertyuiop", "asdfghjkl", "zxcvbnm"];
 
@@ -143,13 +145,13 @@ static SUBSTITUTION_COSTS: LazyLock<FxHashMap<(char, char), Cost>> = LazyLock::n
             costs.insert((right, left), ADJACENT_KEY_COST);
         }
     }
-    for group in SIMILAR_SOUNDS.iter().flat_map(|groups| groups.split(' ')) {
+    let similar_groups = SIMILAR_SOUNDS.iter().flat_map(|groups| groups.split(' '));
+    let groups = similar_groups
+        .map(|group| (group, SIMILAR_SOUND_COST))
+        .chain(SAME_SOUNDS.split(' ').map(|group| (group, SAME_SOUND_COST)));
+    for (group, cost) in groups {
         for typed in group.chars() {
-            costs.extend(
-                group
-                    .chars()
-                    .map(|intended| ((typed, intended), SIMILAR_SOUND_COST)),
-            );
+            costs.extend(group.chars().map(|intended| ((typed, intended), cost)));
         }
     }
     costs

@@ -51,9 +51,6 @@ pub fn highlight_paragraph(query: &ScopeQuery, paragraph: &Paragraph) -> Highlig
 }
 
 fn highlight_phrase(phrase: &[&str], tokens: &[Token]) -> Option<Highlight> {
-    if phrase.len() < 2 {
-        return None;
-    }
     let word_indexes: BTreeSet<usize> = tokens
         .windows(phrase.len())
         .filter(|window| window.iter().map(|token| &token.text).eq(phrase))

@@ -9,6 +9,7 @@ mod ranking;
 mod request;
 mod response;
 mod snippet;
+mod spelling;
 mod text_search;
 
 use axum::Json;

@@ -16,6 +16,7 @@ const MIN_PREFIX_LENGTH: usize = 3;
 /// More pairs would not narrow the candidates for a phrase any further.
 const MAX_PAIR_COUNT: usize = 8;
 
+#[derive(PartialEq)]
 pub struct QueryWord {
     pub text: String,
     pub stem: Option<String>,
@@ -47,6 +48,15 @@ impl QueryWord {
             .map(|stem| vocabulary.find_tokens_by_stem(stem));
         tokens.unwrap_or_default().iter().map(|token| &**token)
     }
+}
+
+/// Normalized text has no ASCII punctuation or capitals, so neither affects a search.
+pub fn split_words(query: &str) -> Vec<String> {
+    query
+        .split(|character: char| character.is_whitespace() || character.is_ascii_punctuation())
+        .filter(|word| !word.is_empty())
+        .map(str::to_ascii_lowercase)
+        .collect()
 }
 
 /// `stems` is aligned with `texts`, or empty when no word is English.

@@ -70,15 +70,6 @@ fn get_default_limit() -> u32 {
 }
 
 impl SearchParameters {
-    /// Normalized text has no ASCII punctuation or capitals, so neither can affect a search.
-    pub fn split_words(&self) -> Vec<String> {
-        self.q
-            .split(|character: char| character.is_whitespace() || character.is_ascii_punctuation())
-            .filter(|word| !word.is_empty())
-            .map(str::to_ascii_lowercase)
-            .collect()
-    }
-
     fn validate(&self) -> Result<(), String> {
         if self.q.contains('\0') {
             return Err("q must not contain a NUL character".to_owned());

@@ -2,10 +2,10 @@ use std::ops::RangeInclusive;
 
 use sqlx::PgConnection;
 
-use super::correction::correct_words;
+use super::correction::list_corrected_queries;
 use super::highlight::{highlight_paragraph, select_paragraph};
 use super::items::{ParagraphLocation, fetch_block_texts, fetch_result_paragraphs};
-use super::query::{QueryWord, ScopeQuery, build_query_words};
+use super::query::{QueryWord, ScopeQuery, build_query_words, split_words};
 use super::ranking::{Hit, Rank, find_phrase_hits, find_word_hits, order_hits};
 use super::request::SearchParameters;
 use super::response::{SearchItem, SearchResponse};
@@ -20,23 +20,13 @@ pub async fn search_text(
     parameters: &SearchParameters,
 ) -> sqlx::Result<SearchResponse> {
     let scopes = parameters.scope.list_text_scopes();
-    let mut words = stem_words(connection, parameters.split_words()).await?;
-
-    let vocabularies: Vec<_> = scopes
-        .iter()
-        .map(|&scope| snapshot.get_vocabulary(scope))
-        .collect();
-    let mut corrected_query = None;
-    if let Some(corrected_texts) = correct_words(&words, &vocabularies) {
-        corrected_query = Some(corrected_texts.join(" "));
-        words = stem_words(connection, corrected_texts).await?;
+    let mut words = stem_words(connection, split_words(&parameters.q)).await?;
+    let corrected_query = select_correction(connection, snapshot, scopes, &words).await?;
+    if let Some(query) = &corrected_query {
+        words = stem_words(connection, split_words(query)).await?;
     }
 
-    let create_query = |scope, words| ScopeQuery::new(scope, snapshot.get_vocabulary(scope), words);
-    let queries: Vec<_> = scopes
-        .iter()
-        .filter_map(|&scope| create_query(scope, &words))
-        .collect();
+    let queries = create_queries(snapshot, scopes, &words);
     let mut hits = find_word_hits(connection, &queries).await?;
 
     // A phrase match changes only the order, so those after the requested page are not needed.
@@ -54,7 +44,7 @@ pub async fn search_text(
         variants = fetch_arabic_variants(connection, &words).await?;
         variant_queries = variants
             .iter()
-            .filter_map(|words| create_query(TextScope::Ar, words))
+            .flat_map(|words| create_queries(snapshot, &[TextScope::Ar], words))
             .collect();
         hits.extend(
             find_phrase_hits(connection, &variant_queries, Rank::PhraseVariant, None).await?,
@@ -71,6 +61,50 @@ pub async fn search_text(
         corrected_query: corrected_query.filter(|_| total > 0),
         search_index_version: snapshot.version.clone(),
     })
+}
+
+fn create_queries<'a>(
+    snapshot: &'a IndexSnapshot,
+    scopes: &[TextScope],
+    words: &'a [QueryWord],
+) -> Vec<ScopeQuery<'a>> {
+    scopes
+        .iter()
+        .filter_map(|&scope| ScopeQuery::new(scope, snapshot.get_vocabulary(scope), words))
+        .collect()
+}
+
+/// Chooses the most likely correction that occurs as a phrase or, failing that, has any result.
+async fn select_correction(
+    connection: &mut PgConnection,
+    snapshot: &IndexSnapshot,
+    scopes: &[TextScope],
+    typed_words: &[QueryWord],
+) -> sqlx::Result<Option<String>> {
+    let vocabularies: Vec<_> = scopes
+        .iter()
+        .map(|&scope| snapshot.get_vocabulary(scope))
+        .collect();
+    let candidates = list_corrected_queries(typed_words, &vocabularies);
+    if typed_words.len() == 1 {
+        return Ok(candidates.into_iter().next());
+    }
+
+    let mut fallback = None;
+    for candidate in candidates {
+        let words = stem_words(connection, split_words(&candidate)).await?;
+        let queries = create_queries(snapshot, scopes, &words);
+        if !find_phrase_hits(connection, &queries, Rank::Phrase, Some(1))
+            .await?
+            .is_empty()
+        {
+            return Ok(Some(candidate));
+        }
+        if fallback.is_none() && !find_word_hits(connection, &queries).await?.is_empty() {
+            fallback = Some(candidate);
+        }
+    }
+    Ok(fallback)
 }
 
 async fn stem_words(

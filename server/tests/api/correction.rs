@@ -60,6 +60,35 @@ async fn separates_two_words_typed_without_a_space(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn corrects_an_english_word_spelled_by_ear(pool: PgPool) {
+    let app = TestApp::with_english_verses(&pool, &["orphans", "organs organs"]).await;
+
+    assert_eq!(search_correction(&app, "orfans", "en").await, "orphans");
+}
+
+#[sqlx::test]
+async fn prefers_the_word_that_completes_a_phrase(pool: PgPool) {
+    let app =
+        TestApp::with_english_verses(&pool, &["night after night, a hand", "the right hand"]).await;
+
+    assert_eq!(
+        search_correction(&app, "xight hand", "en").await,
+        "right hand"
+    );
+}
+
+#[sqlx::test]
+async fn prefers_the_word_that_occurs_with_the_other_words(pool: PgPool) {
+    let app =
+        TestApp::with_english_verses(&pool, &["night after night", "a hand on the right"]).await;
+
+    assert_eq!(
+        search_correction(&app, "xight hand", "en").await,
+        "right hand"
+    );
+}
+
+#[sqlx::test]
 async fn prefers_the_more_frequent_of_equally_near_words(pool: PgPool) {
     let app = TestApp::with_english_verses(&pool, &["might", "night night", "right"]).await;
 
@@ -81,6 +110,19 @@ async fn corrects_to_a_word_of_the_requested_scope(pool: PgPool) {
     let app = TestApp::with_export(&pool, export).await;
 
     assert_eq!(search_correction(&app, "namez", "roman").await, "namaz");
+}
+
+#[sqlx::test]
+async fn corrects_a_typo_that_is_a_word_of_another_language(pool: PgPool) {
+    let export = Export::new()
+        .with_verses("en", &["Over the hill"])
+        .with_verses("roman", &["teh"]);
+    let app = TestApp::with_export(&pool, export).await;
+
+    assert_eq!(
+        search_correction(&app, "over teh hill", "all").await,
+        "over the hill"
+    );
 }
 
 #[sqlx::test]
