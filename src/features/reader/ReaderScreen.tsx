@@ -11,7 +11,7 @@ import type { ReaderLocation } from './readerLocation';
 import { createReaderStore, ReaderStoreContext } from './readerStore';
 import { TranslationView } from './TranslationView';
 import { useKeepAwakeWhileFocused } from './useKeepAwakeWhileFocused';
-import { usePositionSaving, useRouteSync } from './useLocationSync';
+import { useRouteSync } from './useRouteSync';
 
 interface ReaderScreenProps {
   location: ReaderLocation;
@@ -23,7 +23,6 @@ export function ReaderScreen({ location, tafseerView }: ReaderScreenProps): Reac
   const [store] = useState(() => createReaderStore(location));
   const isTafseer = useStore(store, (state) => isTafseerSection(state.target.section));
   useRouteSync(store, location);
-  usePositionSaving(store);
   useKeepAwakeWhileFocused();
 
   return (

@@ -25,6 +25,7 @@ import type { ReaderRow } from './readerRows';
 import { useReaderStore } from './readerStore';
 import { useListAnchor } from './useListAnchor';
 import { usePlaybackFollow } from './usePlaybackFollow';
+import { usePositionSaving } from './usePositionSaving';
 
 interface ReaderViewProps<Row> {
   query: ReaderContentQuery<Row>;
@@ -35,6 +36,8 @@ interface ReaderViewProps<Row> {
   isRowOfVerse: (row: Row, verseNumber: number) => boolean;
   /** A long press on a row's edge, under the rail's touch area. */
   onLongPressRow?: (row: Row) => void;
+  /** Reads a chapter ahead of a jump, while the finger on the rail rests on it. */
+  prefetchChapter?: (chapter: number) => void;
   /** A bar that floats at the bottom, for the row at the top of the list. */
   renderBar?: (topRow: Row) => ReactNode;
 }
@@ -58,6 +61,7 @@ function LoadedView<Row extends ReaderRow>({
   renderRow,
   isRowOfVerse,
   onLongPressRow,
+  prefetchChapter,
   renderBar,
 }: ReaderViewProps<Row> & { content: ReaderContent<Row> }): ReactElement {
   const { target, rows, hasAllRows } = content;
@@ -65,6 +69,8 @@ function LoadedView<Row extends ReaderRow>({
   const listRef = useRef<AnchoredListHandle<Row>>(null);
   const { listKey, topRowKey, recordTopRow, remountAtRow } = useListAnchor(content);
   const topRow = rows.find(({ key }) => key === topRowKey);
+  // Starts here, after the first read, since the database runs one statement at a time.
+  usePositionSaving(store);
 
   function setPosition({ verseNumber, paragraphIndex }: Row): void {
     const { position, setPosition: setStorePosition } = store.getState();
@@ -126,7 +132,14 @@ function LoadedView<Row extends ReaderRow>({
         {unfollowedVerseId && <FollowPill verseId={unfollowedVerseId} onPress={resumeFollowing} />}
         {topRow && renderBar?.(topRow)}
       </FloatingControls>
-      {stops && <JumpRail stops={stops} unitName={unitName} onLongPressRow={handleRailLongPress} />}
+      {stops && (
+        <JumpRail
+          stops={stops}
+          unitName={unitName}
+          onLongPressRow={handleRailLongPress}
+          onHoverChapter={prefetchChapter}
+        />
+      )}
     </View>
   );
 }

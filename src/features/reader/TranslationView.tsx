@@ -1,38 +1,14 @@
-import { useQuery } from '@tanstack/react-query';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { useDatabase } from '@/data/DatabaseContext';
-import { selectChapterVerses } from '@/data/verses';
 import { openVerseActions } from '@/features/verseActions/verseActionSheet';
-import { getSectionLanguage } from '@/quran/sections';
 
 import { ChapterRowView } from './ChapterRowView';
 import { VERSE_STOPS } from './rail/railGeometry';
-import type { ReaderContentQuery } from './readerContent';
-import { createTranslationRows, getTranslationTargetKey, type TranslationRow } from './readerRows';
-import { useReaderState, type ReaderTarget } from './readerStore';
+import { getTranslationTargetKey, type TranslationRow } from './readerRows';
+import { useReaderState } from './readerStore';
 import { ReaderView } from './ReaderView';
+import { usePrefetchChapter, useTranslationContent } from './useTranslationContent';
 import { VerseCard } from './VerseCard';
-
-function useTranslationContent(target: ReaderTarget): ReaderContentQuery<TranslationRow> {
-  const database = useDatabase();
-  const verseQuery = useQuery({
-    queryKey: ['chapterVerses', target.chapter],
-    queryFn: () => selectChapterVerses(database, target.chapter),
-  });
-  const verses = verseQuery.data;
-  const content = useMemo(
-    () =>
-      verses && {
-        target,
-        rows: createTranslationRows(target.chapter, verses, getSectionLanguage(target.section)),
-        hasAllRows: true,
-        targetKey: getTranslationTargetKey(target.number),
-      },
-    [target, verses],
-  );
-  return { content, isError: verseQuery.isError, retry: () => void verseQuery.refetch() };
-}
 
 function renderRow(row: TranslationRow): ReactElement {
   return row.type === 'verse' ? (
@@ -52,6 +28,7 @@ function openRowActions(row: TranslationRow): void {
 
 export function TranslationView(): ReactElement {
   const query = useTranslationContent(useReaderState((state) => state.target));
+  const prefetchChapter = usePrefetchChapter();
   return (
     <ReaderView
       query={query}
@@ -59,6 +36,7 @@ export function TranslationView(): ReactElement {
       unitName="verse"
       renderRow={renderRow}
       isRowOfVerse={isRowOfVerse}
+      prefetchChapter={prefetchChapter}
       onLongPressRow={openRowActions}
     />
   );

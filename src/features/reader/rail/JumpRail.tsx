@@ -23,6 +23,7 @@ interface JumpRailProps {
   unitName: 'verse' | 'passage';
   /** `y` is measured from the top edge of the rail, which is that of the list. */
   onLongPressRow: (y: number) => void;
+  onHoverChapter: ((chapter: number) => void) | undefined;
 }
 
 /** Memoized, since each render sends the gesture's callbacks and `stops` to the UI thread. */
@@ -30,6 +31,7 @@ export const JumpRail = memo(function JumpRail({
   stops,
   unitName,
   onLongPressRow,
+  onHoverChapter,
 }: JumpRailProps): ReactElement {
   const bottom = useBottomInset();
   const railHeight = useSharedValue(1);
@@ -45,6 +47,7 @@ export const JumpRail = memo(function JumpRail({
     stops,
     railHeight,
     onSelectStop: (stopIndex) => jumpWithUndo(getStopReference(stopIndex)),
+    onEnterChapter: (chapter) => onHoverChapter?.(chapter),
     onLongPressRow,
   });
 

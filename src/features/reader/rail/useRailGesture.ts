@@ -19,6 +19,8 @@ interface RailGestureOptions {
   stops: RailStops;
   railHeight: SharedValue<number>;
   onSelectStop: (stopIndex: number) => void;
+  /** Called with the chapter at which a drag starts, and with each one that it enters. */
+  onEnterChapter: (chapter: number) => void;
   /** A long press on the part of the touch area that overlaps the rows. */
   onLongPressRow: (y: number) => void;
 }
@@ -34,6 +36,7 @@ export function useRailGesture({
   stops,
   railHeight,
   onSelectStop,
+  onEnterChapter,
   onLongPressRow,
 }: RailGestureOptions): RailGesture {
   const { playTick } = useServices().haptics;
@@ -43,12 +46,15 @@ export function useRailGesture({
   function trackTouch({ x, y }: { x: number; y: number }): void {
     'worklet';
     const size = { height: railHeight.get(), stopCount: stops.length };
-    const previousDrag = drag.get() ?? startDrag(y, size);
-    const nextDrag = moveDrag(previousDrag, x, y, size);
+    const previousDrag = drag.get();
+    const nextDrag = previousDrag ? moveDrag(previousDrag, x, y, size) : startDrag(y, size);
     drag.set(nextDrag);
     touchY.set(Math.max(0, Math.min(y, size.height)));
-    const previousChapter = getStop(stops, previousDrag.stopIndex).chapter;
-    if (getStop(stops, nextDrag.stopIndex).chapter !== previousChapter) scheduleOnRN(playTick);
+
+    const { chapter } = getStop(stops, nextDrag.stopIndex);
+    if (previousDrag && getStop(stops, previousDrag.stopIndex).chapter === chapter) return;
+    if (previousDrag) scheduleOnRN(playTick);
+    scheduleOnRN(onEnterChapter, chapter);
   }
 
   const panGesture = usePanGesture({

@@ -1,8 +1,5 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect } from 'react';
-
-import { useSavePosition } from '@/features/position/positionStore';
-import { formatVerseId } from '@/quran/references';
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 
 import {
   formatReaderParameters,
@@ -12,36 +9,8 @@ import {
 } from './readerLocation';
 import type { ReaderStore } from './readerStore';
 
-/** Keeps database writes and the navigator's re-render out of a jump and out of a fast scroll. */
-const SAVE_DELAY_MS = 150;
+/** Keeps the navigator's re-render out of a jump. */
 const ROUTE_UPDATE_DELAY_MS = 400;
-
-/** Saves the position for Continue reading while the screen is focused. */
-export function usePositionSaving(store: ReaderStore): void {
-  const savePosition = useSavePosition();
-  useFocusEffect(
-    useCallback(() => {
-      let timer: ReturnType<typeof setTimeout> | null = null;
-
-      function saveCurrentPosition(): void {
-        if (timer !== null) clearTimeout(timer);
-        timer = null;
-        const { section, paragraphIndex, ...reference } = store.getState().position;
-        savePosition({ section, verseId: formatVerseId(reference), page: null, paragraphIndex });
-      }
-
-      saveCurrentPosition();
-      const unsubscribe = store.subscribe(() => {
-        if (timer !== null) clearTimeout(timer);
-        timer = setTimeout(saveCurrentPosition, SAVE_DELAY_MS);
-      });
-      return () => {
-        unsubscribe();
-        if (timer !== null) saveCurrentPosition();
-      };
-    }, [store, savePosition]),
-  );
-}
 
 /** Jumps when the route's parameters change, and rewrites them in place after any other jump. */
 export function useRouteSync(store: ReaderStore, routeLocation: ReaderLocation): void {
