@@ -1,4 +1,4 @@
-export interface FileDownloadOptions {
+interface FileDownloadOptions {
   headers: Record<string, string>;
   signal: AbortSignal;
   onProgress: (writtenByteCount: number) => void;

@@ -4,7 +4,7 @@ import type { ForegroundTracker } from './foregroundTracker';
 import type { Playback } from './playback';
 
 /** The objects that outlive every screen, and on Android the activity too. */
-export interface AudioSession {
+interface AudioSession {
   manifest: AudioManifest;
   foreground: ForegroundTracker;
   queue: DownloadQueue;

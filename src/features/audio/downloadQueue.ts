@@ -27,7 +27,7 @@ import type { ForegroundTracker } from './foregroundTracker';
 import { raceAbort } from './raceAbort';
 import { deleteTransferFiles, transferFile, type TransferLimits } from './transferFile';
 
-export interface QueueDependencies {
+interface QueueDependencies {
   apiBaseUrl: string;
   database: Database;
   fileStorage: FileStorage;

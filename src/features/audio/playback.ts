@@ -13,7 +13,7 @@ import { getFailure } from './audioError';
 import type { AudioManifest } from './audioManifest';
 import { findVerseNumber } from './verseTimings';
 
-export const RECITER_NAME = 'Mishary Alafasy';
+const RECITER_NAME = 'Mishary Alafasy';
 /** iOS reports no error for a stream that loses its connection; it only keeps buffering. */
 export const BUFFERING_TIMEOUT_MS = 20_000;
 
@@ -32,7 +32,7 @@ export interface Track {
   durationMs: number;
 }
 
-export interface PlaybackDependencies {
+interface PlaybackDependencies {
   apiBaseUrl: string;
   database: Database;
   fileStorage: FileStorage;
