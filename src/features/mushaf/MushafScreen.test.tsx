@@ -1,14 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Fragment } from 'react';
 
 import { selectLastPosition } from '@/data/lastPosition';
+import { NativePager } from '@/services/expo/NativePager';
+import type { PagerProps } from '@/services/pager';
 import { renderRoute } from '@dev/testing/renderRoute';
 import { startTestPlayback } from '@dev/testing/testPlayback';
+import { createTestServices } from '@dev/testing/testServices';
 
 /** The words are hidden from screen readers, which get one element per verse instead. */
 const WORD_LAYER = { includeHiddenElements: true };
 
-async function renderMushaf(url: string) {
-  const app = await renderRoute(url);
+/** Quicker to render than the native pager's 604 children. */
+function SinglePagePager({ pageIndex, renderPage }: PagerProps) {
+  return <Fragment key={pageIndex}>{renderPage(pageIndex)}</Fragment>;
+}
+
+async function renderMushaf(url: string, Pager = SinglePagePager) {
+  const app = await renderRoute(url, { services: createTestServices({ Pager }) });
   await fireEvent(await screen.findByTestId('mushaf-viewport'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 680 } },
   });
@@ -50,7 +59,8 @@ test('a page outside the Mushaf is not found', async () => {
 });
 
 test('a screen reader gets the verses of the current page only, in order', async () => {
-  await renderMushaf('/mushaf/2');
+  await renderMushaf('/mushaf/2', NativePager);
+  await screen.findAllByTestId('mushaf-verse-2:6', WORD_LAYER);
   const verses = screen.getAllByRole('button', { name: /\d+:\d+\. / });
   expect(verses.map((verse) => verse.props.accessibilityLabel.split('.')[0])).toEqual(
     [1, 2, 3, 4, 5].map((number) => `Al-Baqarah 2:${number}`),
