@@ -4,7 +4,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
 import { TouchableCard } from '@/components/Card';
 import { EntryHeading } from '@/components/EntryHeading';
 import { IconButton } from '@/components/IconButton';
@@ -23,10 +22,8 @@ interface BookmarkCardProps {
   name: string;
   number: string;
   detail: string;
-  arabic: string;
   /** Shows a delete button beside the card. */
   isEditing: boolean;
-  /** The line below the Arabic. */
   children: ReactNode;
 }
 
@@ -36,7 +33,6 @@ export function BookmarkCard({
   name,
   number,
   detail,
-  arabic,
   isEditing,
   children,
 }: BookmarkCardProps): ReactElement {
@@ -60,9 +56,6 @@ export function BookmarkCard({
             style={styles.card}
           >
             <EntryHeading name={name} number={number} detail={detail} />
-            <AppText variant="quran" fontSize={22} numberOfLines={1}>
-              {arabic}
-            </AppText>
             {children}
           </TouchableCard>
         </SwipeToDelete>

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
@@ -32,7 +32,8 @@ export function SwipeToDelete({
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
-  const { colors } = useTheme();
+  // Most rows are never swiped, so the action mounts on demand.
+  const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
   const windowWidth = useWindowDimensions().width;
 
   useLayoutEffect(() => distance.set(0), [distance, itemId]);
@@ -43,8 +44,13 @@ export function SwipeToDelete({
 
   const swipeGesture = usePanGesture({
     testID: `swipe-${itemId}`,
+    touchAction: 'pan-y',
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(setHasBeenSwiped, true);
+    },
     onUpdate: ({ translationX }) => {
       'worklet';
       distance.set(Math.max(-translationX, 0));
@@ -63,28 +69,35 @@ export function SwipeToDelete({
     },
   });
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -distance.get() }] }));
+
+  return (
+    <GestureDetector gesture={swipeGesture}>
+      <View>
+        {hasBeenSwiped && <DeleteAction distance={distance} />}
+        <Animated.View style={contentStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function DeleteAction({ distance }: { distance: SharedValue<number> }): ReactElement {
+  const { colors } = useTheme();
   const actionStyle = useAnimatedStyle(() => ({
     width: Math.max(distance.get() - LIST_GAP, 0),
     opacity: distance.get() < DELETE_DISTANCE ? 0.6 : 1,
   }));
-
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-      <View>
-        <Animated.View
-          aria-hidden
-          style={[styles.action, { backgroundColor: colors.errorFill }, actionStyle]}
-        >
-          <View style={styles.actionLabel}>
-            <Icon glyph={Trash} color="onErrorFill" size={20} />
-            <AppText variant="caption" color="onErrorFill" maxFontScale={COMPACT_MAX_FONT_SCALE}>
-              Delete
-            </AppText>
-          </View>
-        </Animated.View>
-        <Animated.View style={contentStyle}>{children}</Animated.View>
+    <Animated.View
+      aria-hidden
+      style={[styles.action, { backgroundColor: colors.errorFill }, actionStyle]}
+    >
+      <View style={styles.actionLabel}>
+        <Icon glyph={Trash} color="onErrorFill" size={20} />
+        <AppText variant="caption" color="onErrorFill" maxFontScale={COMPACT_MAX_FONT_SCALE}>
+          Delete
+        </AppText>
       </View>
-    </GestureDetector>
+    </Animated.View>
   );
 }
 

@@ -13,6 +13,8 @@ import { getMushafHref, getReaderHref } from '@/features/navigation/hrefs';
 import { formatVerseOrnament } from '@/quran/hafs';
 import { getVerseReference } from '@/quran/references';
 import { getTranslation, SECTION_SHORT_TITLES } from '@/quran/sections';
+import type { Language, VerseId } from '@/quran/types';
+import { ARABIC_FONT_SIZES } from '@/theme/tokens';
 
 import { BookmarkCard } from './BookmarkCard';
 
@@ -29,7 +31,6 @@ interface RowProps<Entry> {
 export function VerseBookmarkRow({ bookmark, isEditing }: RowProps<VerseBookmark>): ReactElement {
   const { verseId, section, createdAt } = bookmark;
   const reference = getVerseReference(verseId);
-  const verse = useVerse(verseId).data;
   return (
     <BookmarkCard
       bookmark={bookmark}
@@ -37,19 +38,48 @@ export function VerseBookmarkRow({ bookmark, isEditing }: RowProps<VerseBookmark
       name={getChapter(reference.chapter).nameLatin}
       number={verseId}
       detail={`${SECTION_SHORT_TITLES[section]} · ${formatDay(createdAt)}`}
-      arabic={verse?.arabic ?? BLANK_LINE}
       isEditing={isEditing}
     >
-      <TranslationExcerpt
-        language={section}
-        text={verse ? getTranslation(verse, section) : BLANK_LINE}
-      />
+      <VerseExcerpt verseId={verseId} language={section} />
     </BookmarkCard>
   );
 }
 
 export function PageBookmarkRow({ bookmark, isEditing }: RowProps<PageBookmark>): ReactElement {
-  const { page, createdAt } = bookmark;
+  return (
+    <BookmarkCard
+      bookmark={bookmark}
+      href={getMushafHref(bookmark.page)}
+      name="Page"
+      number={String(bookmark.page)}
+      detail={formatDay(bookmark.createdAt)}
+      isEditing={isEditing}
+    >
+      <PageExcerpt page={bookmark.page} />
+    </BookmarkCard>
+  );
+}
+
+function VerseExcerpt({
+  verseId,
+  language,
+}: {
+  verseId: VerseId;
+  language: Language;
+}): ReactElement {
+  const verse = useVerse(verseId).data;
+  return (
+    <>
+      <ArabicLine text={verse?.arabic} />
+      <TranslationExcerpt
+        language={language}
+        text={verse ? getTranslation(verse, language) : BLANK_LINE}
+      />
+    </>
+  );
+}
+
+function PageExcerpt({ page }: { page: number }): ReactElement {
   const database = useDatabase();
   const verses = useQuery({
     queryKey: ['pageVerses', page],
@@ -61,20 +91,21 @@ export function PageBookmarkRow({ bookmark, isEditing }: RowProps<PageBookmark>)
     .map((verse) => `${verse.arabic} ${formatVerseOrnament(verse.number)}`)
     .join(' ');
   return (
-    <BookmarkCard
-      bookmark={bookmark}
-      href={getMushafHref(page)}
-      name="Page"
-      number={String(page)}
-      detail={formatDay(createdAt)}
-      arabic={arabic ?? BLANK_LINE}
-      isEditing={isEditing}
-    >
+    <>
+      <ArabicLine text={arabic} />
       <AppText variant="caption" fontSize={13.5} color="secondaryText" numberOfLines={1}>
         {firstVerse
           ? `Juz ${firstVerse.juz} · Starts at ${formatReference(firstVerse)}`
           : BLANK_LINE}
       </AppText>
-    </BookmarkCard>
+    </>
+  );
+}
+
+function ArabicLine({ text = BLANK_LINE }: { text: string | undefined }): ReactElement {
+  return (
+    <AppText variant="quran" fontSize={ARABIC_FONT_SIZES.small} numberOfLines={1}>
+      {text}
+    </AppText>
   );
 }
