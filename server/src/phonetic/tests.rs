@@ -97,17 +97,17 @@ fn ranks_an_attached_particle_before_another_prefix() {
 
 #[test]
 fn finds_nothing_for_random_letters() {
-    assert_eq!(search_verses(&KEYS, "xkzofjebt"), []);
+    assert!(search_verses(&KEYS, "xkzofjebt").is_empty());
 }
 
 #[test]
 fn finds_nothing_for_a_query_without_letters() {
-    assert_eq!(search_verses(&KEYS, "٢ 2:255"), []);
+    assert!(search_verses(&KEYS, "٢ 2:255").is_empty());
 }
 
 #[test]
 fn finds_nothing_in_an_empty_index() {
-    assert_eq!(search_verses(&[], "rahman"), []);
+    assert!(search_verses(&[], "rahman").is_empty());
 }
 
 #[test]
