@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useBottomInset } from '@/components/bottomInset';
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import type { Option } from '@/components/options';
 import { Screen } from '@/components/Screen';
 import { ScreenTitle } from '@/components/ScreenTitle';
@@ -14,7 +16,7 @@ import { EmptyState } from '@/components/states';
 import type { Bookmark } from '@/data/bookmarks';
 import { getChaptersHref, getMushafHref } from '@/features/navigation/hrefs';
 import { useSettings } from '@/features/preferences/settingsStore';
-import { COMPACT_MAX_FONT_SCALE, GUTTER, LIST_GAP } from '@/theme/tokens';
+import { GUTTER, LIST_GAP } from '@/theme/tokens';
 
 import { PageBookmarkRow, VerseBookmarkRow } from './bookmarkRows';
 import { listBookmarks, useBookmarkStore } from './bookmarkStore';
@@ -41,10 +43,9 @@ export function BookmarksScreen(): ReactElement {
         title="Bookmarks"
         trailing={
           !isEmpty && (
-            <Button
+            <IconButton
               label={isEditing ? 'Done' : 'Edit'}
-              variant={isEditing ? 'primary' : 'secondary'}
-              maxFontScale={COMPACT_MAX_FONT_SCALE}
+              glyph={isEditing ? Check : Pencil}
               onPress={() => setIsEditing(!isEditing)}
             />
           )

@@ -44,6 +44,7 @@ export function SwipeToDelete({
 
   const swipeGesture = usePanGesture({
     testID: `swipe-${itemId}`,
+    // @ts-expect-error The typed detector prop is cleared by each gesture update; this one is kept.
     touchAction: 'pan-y',
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],

@@ -18,6 +18,7 @@ import { NoteVerseCard } from './NoteVerseCard';
 
 /** With less height above the keyboard, the field needs all of it. */
 const MIN_HEIGHT_FOR_VERSE = 380;
+const MIN_WIDTH_FOR_ONE_LINE_TITLE = 375;
 
 const DRAFT_LABELS: Record<DraftStatus, string> = {
   none: '',
@@ -50,15 +51,7 @@ export function NoteForm({ title, session }: NoteFormProps): ReactElement {
           maxFontScale={COMPACT_MAX_FONT_SCALE}
           onPress={() => void cancelAndClose(session)}
         />
-        <AppText
-          role="heading"
-          variant="cardTitle"
-          numberOfLines={2}
-          maxFontScale={COMPACT_MAX_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <NoteTitle title={title} />
         <Button
           label="Save"
           isDisabled={isEmpty}
@@ -88,6 +81,22 @@ export function NoteForm({ title, session }: NoteFormProps): ReactElement {
         </AppText>
       </View>
     </View>
+  );
+}
+
+function NoteTitle({ title }: { title: string }): ReactElement {
+  const { width } = useWindowDimensions();
+  const fitsOneLine = width / useTheme().fontScale >= MIN_WIDTH_FOR_ONE_LINE_TITLE;
+  return (
+    <AppText
+      role="heading"
+      variant="cardTitle"
+      fontSize={fitsOneLine ? undefined : 16}
+      maxFontScale={fitsOneLine ? COMPACT_MAX_FONT_SCALE : 1}
+      style={styles.title}
+    >
+      {title}
+    </AppText>
   );
 }
 
