@@ -44,6 +44,10 @@ export async function dragRail(
   const point = { x: rail.x + 10, y: rail.y + rail.height * fraction };
   const touch = await startTouch(page, { x: point.x, y: point.y + (fraction < 0.5 ? 40 : -40) });
   await touch.moveTo(point, 2);
+  // The label changes in the frame after the one that delivers the last move.
+  await page.evaluate(
+    () => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+  );
   return { touch, point };
 }
 

@@ -37,6 +37,8 @@ export function HeaderBar({
           role="heading"
           variant="cardTitle"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
           maxFontScale={COMPACT_MAX_FONT_SCALE}
           style={styles.title}
         >

@@ -19,6 +19,7 @@ function Basmala(): ReactElement {
     <View style={styles.basmala}>
       <OrnamentRule />
       <AppText
+        accessible
         variant="quran"
         fontSize={fontSize}
         sizeFactor={0.93}
@@ -36,6 +37,7 @@ export function ChapterHeading({ chapterId }: { chapterId: number }): ReactEleme
   return (
     <Card role="article" aria-label={`Chapter ${chapterId}`} style={styles.card}>
       <AppText
+        accessible
         variant="arabic"
         fontSize={32}
         color="accent"
@@ -43,10 +45,10 @@ export function ChapterHeading({ chapterId }: { chapterId: number }): ReactEleme
       >
         {`سورة ${chapter.nameArabic}`}
       </AppText>
-      <AppText role="heading" variant="title" style={styles.centered}>
+      <AppText accessible role="heading" variant="title" style={styles.centered}>
         {chapter.nameLatin}
       </AppText>
-      <AppText variant="caption" color="secondaryText" style={styles.centered}>
+      <AppText accessible variant="caption" color="secondaryText" style={styles.centered}>
         {`${chapter.nameEnglish} · ${formatChapterSummary(chapter)}`}
       </AppText>
       {hasOpeningBasmala(chapterId) && <Basmala />}
@@ -55,8 +57,8 @@ export function ChapterHeading({ chapterId }: { chapterId: number }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { ...ROW_MARGINS, marginBottom: LIST_GAP, paddingTop: 8 },
+  card: { ...ROW_MARGINS, marginBottom: LIST_GAP, paddingTop: 14 },
   centered: { textAlign: 'center' },
   script: SCRIPT_OVERHANG,
-  basmala: { marginTop: 10, marginBottom: -8 },
+  basmala: { marginTop: 10, marginBottom: -4, gap: 4 },
 });

@@ -21,6 +21,7 @@ import { useTheme } from '@/theme/ThemeContext';
 import { GUTTER, LIST_GAP } from '@/theme/tokens';
 
 import { ROW_MARGINS, SCRIPT_OVERHANG } from './readerLayout';
+import { useUrduOverhang } from './useUrduOverhang';
 import { VerseMarks } from './VerseMarks';
 
 /** Keeps the pressed outline from flashing under a finger that is starting to scroll. */
@@ -32,6 +33,7 @@ interface VerseCardProps {
   language: Language;
 }
 
+/** Each text is `accessible`, or TalkBack would read the card's label in place of its content. */
 export const VerseCard = memo(function VerseCard({
   verse,
   language,
@@ -42,6 +44,7 @@ export const VerseCard = memo(function VerseCard({
   const cardStyle = useCardStyle(isPlaying);
   const arabicFontSize = useArabicFontSize();
   const sizeFactor = useTextSizeFactor();
+  const urduOverhang = useUrduOverhang(sizeFactor);
   const showsTransliteration = useSettings((settings) => settings.showTransliteration);
   const showsRomanUrdu = useSettings((settings) => settings.showRomanUrdu && language === 'ur');
 
@@ -80,28 +83,37 @@ export const VerseCard = memo(function VerseCard({
         />
       </View>
       <AppText
+        accessible
         variant="quran"
         fontSize={arabicFontSize}
         aria-label={verse.arabicSimple}
-        style={styles.script}
+        style={styles.arabic}
       >
         {verse.arabic}
       </AppText>
       {showsTransliteration && (
-        <AppText variant="detail" color="secondaryText" sizeFactor={sizeFactor}>
+        <AppText accessible variant="detail" color="secondaryText" sizeFactor={sizeFactor}>
           {verse.transliteration}
         </AppText>
       )}
       <Divider style={styles.divider} />
       <AppText
+        accessible
         variant={language === 'ur' ? 'urdu' : 'body'}
         sizeFactor={sizeFactor}
-        style={language === 'ur' && styles.script}
+        style={language === 'ur' && urduOverhang}
       >
         {getTranslation(verse, language)}
       </AppText>
       {showsRomanUrdu && (
-        <AppText variant="detail" fontSize={15} color="secondaryText" sizeFactor={sizeFactor}>
+        <AppText
+          accessible
+          variant="detail"
+          fontSize={15}
+          style={styles.romanUrdu}
+          color="secondaryText"
+          sizeFactor={sizeFactor}
+        >
           {verse.romanUrdu}
         </AppText>
       )}
@@ -113,6 +125,7 @@ const styles = StyleSheet.create({
   card: { ...ROW_MARGINS, marginBottom: LIST_GAP, paddingTop: 6, cursor: 'auto' },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: 4 - GUTTER },
   badge: { flex: 1, alignItems: 'flex-start', marginLeft: -2 },
-  script: SCRIPT_OVERHANG,
+  arabic: { ...SCRIPT_OVERHANG, marginBottom: 4 - SCRIPT_OVERHANG.paddingVertical },
+  romanUrdu: { marginTop: 6 },
   divider: { marginTop: 12, marginBottom: 10 },
 });

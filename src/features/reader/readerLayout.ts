@@ -5,11 +5,11 @@ export const ROW_MARGINS = { marginLeft: 20, marginRight: GUTTER } as const;
 
 /**
  * Phones clip text to its view, and Arabic and Nastaliq marks reach outside their line.
- * The padding makes room for them, and the negative margins cancel most of it in the layout.
+ * The padding makes room for them, and the negative margins cancel it in the layout.
  */
 export const SCRIPT_OVERHANG = {
   paddingVertical: 12,
-  marginVertical: -8,
+  marginVertical: -12,
   paddingHorizontal: 10,
   marginHorizontal: -10,
 } as const;

@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
-  verses: { ...SCRIPT_OVERHANG, marginVertical: -SCRIPT_OVERHANG.paddingVertical },
+  verses: SCRIPT_OVERHANG,
   chips: { flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: 8 },
   chipTarget: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {

@@ -3,9 +3,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ROW_MARGINS } from '@/features/reader/readerLayout';
 import { useTheme } from '@/theme/ThemeContext';
+import { RADII } from '@/theme/tokens';
 
 import { ParagraphText } from './ParagraphText';
-import { isParagraphSelected, selectParagraph } from './passage';
+import { findRangeOfParagraph, selectParagraph } from './passage';
 import { usePassageSelection } from './PassageContext';
 import type { ParagraphRow } from './tafseerRows';
 
@@ -21,17 +22,24 @@ export function Paragraph({ row }: { row: ParagraphRow }): ReactElement {
 
   if (!selection) return <View style={style}>{text}</View>;
 
-  const isSelected = isParagraphSelected(selection, block.id, paragraphIndex);
+  const range = findRangeOfParagraph(selection, block.id, paragraphIndex);
   return (
     <Pressable
       role="checkbox"
-      aria-checked={isSelected}
+      aria-checked={range !== null}
       onPress={() => setSelection(selectParagraph(selection, block, paragraphIndex))}
-      style={({ pressed }) => [
-        style,
-        (isSelected || pressed) && { backgroundColor: colors.bookmarkTint },
-      ]}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
     >
+      {range && (
+        <View
+          style={[
+            styles.highlight,
+            paragraphIndex === range.firstIndex && styles.highlightStart,
+            paragraphIndex === range.lastIndex && styles.highlightEnd,
+            { backgroundColor: colors.accentTint, borderColor: colors.accent },
+          ]}
+        />
+      )}
       {text}
     </Pressable>
   );
@@ -39,5 +47,25 @@ export function Paragraph({ row }: { row: ParagraphRow }): ReactElement {
 
 const styles = StyleSheet.create({
   paragraph: { ...ROW_MARGINS, paddingVertical: 7, paddingHorizontal: 6 },
+  pressed: { opacity: 0.7 },
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -4,
+    right: -4,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  highlightStart: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.chip,
+    borderTopRightRadius: RADII.chip,
+  },
+  highlightEnd: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.chip,
+    borderBottomRightRadius: RADII.chip,
+  },
   lastParagraph: { marginBottom: 22 },
 });

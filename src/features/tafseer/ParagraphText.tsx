@@ -5,6 +5,7 @@ import { AppText, useTextStyle } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
 import { useTextSizeFactor } from '@/features/preferences/settingsStore';
 import { SCRIPT_OVERHANG } from '@/features/reader/readerLayout';
+import { useUrduOverhang } from '@/features/reader/useUrduOverhang';
 import type { Language, TafseerParagraph } from '@/quran/types';
 import { formatVerseLabel, splitLeadingVerseLabel, type VerseLabel } from '@/quran/verseLabels';
 import { useTheme } from '@/theme/ThemeContext';
@@ -54,11 +55,12 @@ function UrduProse({ text, ...textProps }: TextProps): ReactElement {
     color: 'accent',
     sizeFactor: textProps.sizeFactor,
   });
+  const overhang = useUrduOverhang(textProps.sizeFactor);
   const quotationStyle = { fontFamily, fontSize, color };
   return (
     <>
       {label && <VerseLabelRule label={label} />}
-      <SelectableText variant="urdu" style={styles.script} {...textProps}>
+      <SelectableText variant="urdu" style={overhang} {...textProps}>
         {splitQuotations(remainder).map((span, spanIndex) =>
           span.isQuotation ? (
             <Text key={spanIndex} style={quotationStyle}>
@@ -103,7 +105,7 @@ export function ParagraphText({
 }
 
 const styles = StyleSheet.create({
-  script: { ...SCRIPT_OVERHANG, marginVertical: -SCRIPT_OVERHANG.paddingVertical },
+  script: SCRIPT_OVERHANG,
   heading: { marginTop: 10, marginBottom: -2 },
   quotation: {
     paddingVertical: 8,

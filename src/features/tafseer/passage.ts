@@ -38,13 +38,16 @@ export function getSelectedRange({ tappedIndexes }: PassageSelection): Paragraph
     : { firstIndex: Math.min(...tappedIndexes), lastIndex: Math.max(...tappedIndexes) };
 }
 
-export function isParagraphSelected(
+/** Returns the selected range if it includes the paragraph, otherwise null. */
+export function findRangeOfParagraph(
   selection: PassageSelection,
   blockId: string,
   paragraphIndex: number,
-): boolean {
+): ParagraphRange | null {
   const range = selection.block.id === blockId ? getSelectedRange(selection) : null;
-  return range !== null && range.firstIndex <= paragraphIndex && paragraphIndex <= range.lastIndex;
+  return range && range.firstIndex <= paragraphIndex && paragraphIndex <= range.lastIndex
+    ? range
+    : null;
 }
 
 export function formatSelectionStatus(selection: PassageSelection): string {
