@@ -1,21 +1,27 @@
-import initializeSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initializeSqlite, { type Database } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 
 import type { SqlValue } from '@/services/sqlite';
+
+import { openSqlitePool, type SqlitePool } from './sqlitePool';
 
 // sqlite-wasm warns that its other OPFS driver, which the preview does not use, needs HTTP headers.
 Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
 
 const sqlitePromise = initializeSqlite();
-let poolPromise: Promise<SAHPoolUtil> | undefined;
+let poolPromise: Promise<SqlitePool> | undefined;
 const connections = new Map<string, Database>();
 
 /** Opening the pool locks its files, so it waits for the first call, which SingleTabGate delays. */
-function getPool(): Promise<SAHPoolUtil> {
-  poolPromise ??= sqlitePromise.then((sqlite) =>
-    sqlite.installOpfsSAHPoolVfs({ name: 'rehal', initialCapacity: 8 }),
-  );
+function getPool(): Promise<SqlitePool> {
+  poolPromise ??= sqlitePromise.then(openSqlitePool);
   return poolPromise;
+}
+
+function getPoolPath({ catalog }: SqlitePool, fileName: string): string {
+  const path = catalog.get(fileName);
+  if (!path) throw new Error(`fileName "${fileName}" does not exist`);
+  return path;
 }
 
 function getConnection(fileName: string): Database {
@@ -28,23 +34,28 @@ const methods = {
   async importFile(fileName: string, url: string): Promise<void> {
     const response = await fetch(url);
     if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
-    await (await getPool()).importDb(`/${fileName}`, await response.arrayBuffer());
+    const pool = await getPool();
+    const path = `/${crypto.randomUUID()}`;
+    await pool.files.importDb(path, await response.arrayBuffer());
+    pool.catalog.set(fileName, path);
+    await pool.saveCatalog();
   },
   async listFiles(): Promise<string[]> {
-    return (await getPool()).getFileNames().map((path) => path.slice(1));
+    return [...(await getPool()).catalog.keys()];
   },
-  /** The pool cannot rename, but it names an imported file only after writing all of it. */
   async renameFile(fileName: string, newFileName: string): Promise<void> {
     const pool = await getPool();
-    await pool.importDb(`/${newFileName}`, await pool.exportFile(`/${fileName}`));
-    pool.unlink(`/${fileName}`);
+    pool.catalog.set(newFileName, getPoolPath(pool, fileName)).delete(fileName);
+    await pool.saveCatalog();
   },
   async deleteFile(fileName: string): Promise<void> {
-    (await getPool()).unlink(`/${fileName}`);
+    const pool = await getPool();
+    pool.catalog.delete(fileName);
+    await pool.saveCatalog();
   },
   async openFile(fileName: string): Promise<void> {
     const pool = await getPool();
-    connections.set(fileName, new pool.OpfsSAHPoolDb(`/${fileName}`));
+    connections.set(fileName, new pool.files.OpfsSAHPoolDb(getPoolPath(pool, fileName)));
   },
   async execute(fileName: string, sql: string): Promise<void> {
     getConnection(fileName).exec(sql);
