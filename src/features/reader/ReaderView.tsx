@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import {
   useCallback,
   useEffect,
@@ -69,6 +70,9 @@ function LoadedView<Row extends ReaderRow>({
   const listRef = useRef<AnchoredListHandle<Row>>(null);
   const { listKey, topRowKey, recordTopRow, remountAtRow } = useListAnchor(content);
   const topRow = rows.find(({ key }) => key === topRowKey);
+  // Without the later rows the content may be too short for an adjusted offset, and Android does
+  // not maintain the position of a covered screen's list.
+  const canAdjustOffset = useIsFocused() && hasAllRows;
   // Starts here, after the first read, since the database runs one statement at a time.
   usePositionSaving(store);
 
@@ -122,7 +126,7 @@ function LoadedView<Row extends ReaderRow>({
           key={listKey}
           ref={listRef}
           rows={rows}
-          hasAllRows={hasAllRows}
+          canAdjustOffset={canAdjustOffset}
           anchorKey={topRowKey}
           renderRow={renderRow}
           onTopRowChange={handleTopRowChange}

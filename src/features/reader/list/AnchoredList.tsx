@@ -1,5 +1,5 @@
 import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ReaderRow } from '../readerRows';
@@ -20,8 +20,8 @@ export interface AnchoredListHandle<Row> {
 interface AnchoredListProps<Row> {
   ref?: Ref<AnchoredListHandle<Row>>;
   rows: Row[];
-  /** False while `rows` is only the part of the chapter around the anchor. */
-  hasAllRows: boolean;
+  /** While false, no row is added or removed above the viewport. */
+  canAdjustOffset: boolean;
   /** The row that is at the top edge on mount. Later values are ignored. */
   anchorKey: string;
   renderRow: (row: Row) => ReactElement;
@@ -52,12 +52,12 @@ const MemoizedRowContent = memo(RowContent) as typeof RowContent;
 export function AnchoredList<Row extends ReaderRow>({
   ref,
   rows,
-  hasAllRows,
+  canAdjustOffset,
   anchorKey,
   renderRow,
   onTopRowChange,
 }: AnchoredListProps<Row>): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   const [initialKey] = useState(anchorKey);
   const topKeyRef = useRef(initialKey);
   const destinationKeyRef = useRef<string | null>(null);
@@ -68,7 +68,7 @@ export function AnchoredList<Row extends ReaderRow>({
 
   const { mountedRows, getMetrics, handleRowLayout, handleScroll, cancelTrim } = useMountedRows({
     rows,
-    hasAllRows,
+    canAdjustOffset,
     anchorKey: initialKey,
     viewportHeight,
     endPadding,

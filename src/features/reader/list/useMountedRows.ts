@@ -19,7 +19,7 @@ const CONTENT_HEIGHT_TOLERANCE = 16;
 
 interface MountedRowsOptions<Row> {
   rows: Row[];
-  hasAllRows: boolean;
+  canAdjustOffset: boolean;
   anchorKey: string;
   viewportHeight: number;
   endPadding: number;
@@ -38,7 +38,7 @@ interface MountedRows<Row> {
 /** Mounts the rows from the anchor on, then follows the scroll offset in both directions. */
 export function useMountedRows<Row extends ReaderRow>({
   rows,
-  hasAllRows,
+  canAdjustOffset,
   anchorKey,
   viewportHeight,
   endPadding,
@@ -68,7 +68,10 @@ export function useMountedRows<Row extends ReaderRow>({
 
   function setRange({ start, end }: RowRange, { heights }: ListMetrics): void {
     if (start === range.start && end === range.end) return;
-    if (start !== range.start) outdatedContentHeightRef.current = sumHeights(heights) + endPadding;
+    if (start !== range.start) {
+      if (!canAdjustOffset) return;
+      outdatedContentHeightRef.current = sumHeights(heights) + endPadding;
+    }
     setRelativeRange({ start: start - anchorIndex, end: end - anchorIndex });
   }
 
@@ -87,17 +90,20 @@ export function useMountedRows<Row extends ReaderRow>({
     if (extendedRange.start === range.start && extendedRange.end === range.end) {
       const trimRows = (): void => setRange(trimRange(range, metrics), metrics);
       trimTimerRef.current = setTimeout(trimRows, TRIM_DELAY_MS);
-    } else if (hasAllRows || extendedRange.start === range.start) {
-      // Without the later rows, the content may be too short to hold the offset of a prepend.
+    } else {
       setRange(extendedRange, metrics);
     }
   }
 
-  const handleRowsChange = useEffectEvent(updateRange);
+  // Neither of these two causes a layout or scroll event by itself.
+  const handleOptionChange = useEffectEvent(updateRange);
   useEffect(() => {
-    handleRowsChange();
-    return () => clearTimeout(trimTimerRef.current);
-  }, [rows]);
+    const frame = requestAnimationFrame(() => handleOptionChange());
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(trimTimerRef.current);
+    };
+  }, [rows, canAdjustOffset]);
 
   return {
     mountedRows,
