@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdir, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
@@ -20,7 +20,6 @@ export interface RunningPreview {
 /** Exports the preview in production mode and serves it on a free port. */
 export async function startExportedPreview(databasePath: string): Promise<RunningPreview> {
   await preparePreviewFiles(databasePath);
-  await mkdir(GENERATED_DIRECTORY, { recursive: true });
   const outputDirectory = await mkdtemp(path.join(GENERATED_DIRECTORY, 'export-'));
   const removeOutput = (): Promise<void> => rm(outputDirectory, { recursive: true, force: true });
   try {
@@ -31,7 +30,12 @@ export async function startExportedPreview(databasePath: string): Promise<Runnin
     throw error;
   }
 
-  const server = createServer(serveDirectory(outputDirectory, { single: true, etag: true }));
+  const serveFile = serveDirectory(outputDirectory, { single: true, etag: true });
+  const server = createServer((request, response) => {
+    // sirv reads a whole file to answer HEAD, which each start sends for the content's ETag.
+    if (request.method === 'HEAD') request.headers.range = 'bytes=0-1';
+    serveFile(request, response);
+  });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   return {
     url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
