@@ -97,6 +97,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Node programs read the real process.env; only the app's is inlined by the bundler.
+    files: ['{bench,content,dev,e2e,scripts}/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: ['src/app/**/*.tsx'],
     ignores: ['**/_layout.tsx'],
     rules: { 'max-lines': ['error', 59] },
