@@ -76,7 +76,9 @@ function NoteRows({ notes, filter }: { notes: NoteSummary[]; filter: string }): 
   const listRef = useRef<FlashListRef<NoteSummary>>(null);
   const paddingBottom = useBottomInset() + GUTTER;
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filter]);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [filter]);
 
   return (
     <FlashList

@@ -33,12 +33,12 @@ export function useNoteList(filter: string): NoteListResult {
     queryFn: () => selectNoteSummaries(database),
     enabled: isFocused,
   });
-  // The filter texts can be megabytes, so they load after the list and before anything is typed.
+  // The filter texts can be megabytes, so they load while the list renders, before anything is typed.
   const filterTextQuery = useQuery({
     ...QUERY_OPTIONS,
     queryKey: ['noteFilterTexts', revision],
     queryFn: () => selectNoteFilterTexts(database),
-    enabled: isFocused && summaryQuery.isFetched,
+    enabled: isFocused,
   });
 
   const summaries = summaryQuery.data;
