@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import {
   formatReaderParameters,
@@ -16,11 +16,14 @@ const ROUTE_UPDATE_DELAY_MS = 400;
 export function useRouteSync(store: ReaderStore, routeLocation: ReaderLocation): void {
   const navigation = useNavigation<{ setParams: (parameters: ReaderParameters) => void }>();
   const { section, chapter, number, paragraphIndex } = routeLocation;
+  // Written parameters can arrive after the next jump, and must not undo it.
+  const writtenLocationRef = useRef(routeLocation);
 
   useEffect(() => {
     const location = { section, chapter, number, paragraphIndex };
-    const { target, jumpToLocation } = store.getState();
-    if (!isSameLocation(location, target)) jumpToLocation(location);
+    if (isSameLocation(location, writtenLocationRef.current)) return;
+    writtenLocationRef.current = location;
+    store.getState().jumpToLocation(location);
   }, [store, section, chapter, number, paragraphIndex]);
 
   useEffect(() => {
@@ -28,10 +31,10 @@ export function useRouteSync(store: ReaderStore, routeLocation: ReaderLocation):
     const unsubscribe = store.subscribe(({ target }, previousState) => {
       if (target === previousState.target) return;
       clearTimeout(timer);
-      timer = setTimeout(
-        () => navigation.setParams(formatReaderParameters(target)),
-        ROUTE_UPDATE_DELAY_MS,
-      );
+      timer = setTimeout(() => {
+        writtenLocationRef.current = target;
+        navigation.setParams(formatReaderParameters(target));
+      }, ROUTE_UPDATE_DELAY_MS);
     });
     return () => {
       unsubscribe();
