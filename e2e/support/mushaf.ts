@@ -42,7 +42,11 @@ export async function goToPage(page: Page, pageNumber: number): Promise<void> {
 /** Waits for a page's lines and describes each wrapped, clipped or overlapping one. */
 export async function findLayoutDefects(page: Page, pageNumber: number): Promise<string[]> {
   const handle = await page.waitForFunction(measurePage, pageNumber);
-  const { box: pageBox, isScrollable, lines } = (await handle.jsonValue()) as MeasuredPage;
+  const {
+    box: pageBox,
+    isScrollable,
+    lines,
+  } = JSON.parse(String(await handle.jsonValue())) as MeasuredPage;
   const defects: string[] = [];
   lines.forEach(({ box: lineBox, words }, lineIndex) => {
     const location = `page ${pageNumber}, text line ${lineIndex + 1}`;
@@ -62,8 +66,11 @@ export async function findLayoutDefects(page: Page, pageNumber: number): Promise
   return defects;
 }
 
-/** Runs in the browser. Returns null until the page is current and has lines. */
-function measurePage(pageNumber: number): MeasuredPage | null {
+/**
+ * Runs in the browser. Returns null until the page is current and has lines, then a `MeasuredPage`
+ * as JSON, which Playwright transfers much faster than an object.
+ */
+function measurePage(pageNumber: number): string | null {
   const pageElement = document.querySelector(
     `[role="group"][aria-label="Page ${pageNumber}"]:not([aria-hidden="true"])`,
   );
@@ -94,7 +101,7 @@ function measurePage(pageNumber: number): MeasuredPage | null {
     };
   };
 
-  return {
+  const measuredPage: MeasuredPage = {
     box: pageElement.getBoundingClientRect().toJSON(),
     isScrollable: getComputedStyle(scrollElement).overflowY !== 'hidden',
     lines: lineElements.map((line) => ({
@@ -102,4 +109,5 @@ function measurePage(pageNumber: number): MeasuredPage | null {
       words: Array.from(line.querySelectorAll('[dir]'), measureWord),
     })),
   };
+  return JSON.stringify(measuredPage);
 }

@@ -10,6 +10,8 @@ const MINIMUM_GAP_EM = 0.14;
 const MAXIMUM_GAP_EM = 2;
 /** A page's widest line takes 12 to 21 em. This floor limits the change in size between pages. */
 const MINIMUM_FITTED_LINE_WIDTH_EM = 15;
+/** Fitted sizes are multiples of this, so that pages share the text renderer's glyph cache. */
+const FONT_SIZE_STEP = 0.5;
 /** Where there is spare width, lines are this much wider than the page's widest line needs. */
 const SPARE_WIDTH_FACTOR = 1.08;
 /** Below this, the marks of neighbouring lines collide. */
@@ -58,7 +60,7 @@ export function layOutPage(lines: Line[], viewport: Size, fontSize: number | nul
       availableWidth / fittedWidthEm,
       fillingLineHeight / MINIMUM_LINE_HEIGHT_EM,
     );
-    return keepPrintedLines(size, fillingLineHeight);
+    return keepPrintedLines(Math.floor(size / FONT_SIZE_STEP) * FONT_SIZE_STEP, fillingLineHeight);
   }
 
   const naturalLineHeight = fontSize * NATURAL_LINE_HEIGHT_EM;
