@@ -48,6 +48,15 @@ test.each([
   expect(await screen.findByRole('heading', { name: 'Not enough storage' })).toBeOnTheScreen();
 });
 
+test('names a full disk that the error omits', async () => {
+  const services = createServicesWithFailedCopy('Unable to download asset from url: content');
+  jest.spyOn(services.fileStorage, 'getFreeByteCount').mockResolvedValue(0);
+
+  await renderGate(services);
+
+  expect(await screen.findByRole('heading', { name: 'Not enough storage' })).toBeOnTheScreen();
+});
+
 test('names the cause of any other failure', async () => {
   await renderGate(createServicesWithFailedCopy('disk I/O error'));
 
