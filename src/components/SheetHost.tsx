@@ -17,7 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/ThemeContext';
 import { DURATIONS_MS, GUTTER, MAX_CONTENT_WIDTH, RADII } from '@/theme/tokens';
 
-import { closeSheet, useSheetStore, type Sheet } from './sheetStore';
+import { closeSheet, discardSheet, useSheetStore, type Sheet } from './sheetStore';
 
 export const SHEET_GUTTER = 20;
 
@@ -28,6 +28,8 @@ const TALL_SNAP_POINTS = ['100%'];
 /** Shows the sheet of `openSheet`. Mounted once, above the navigator. */
 export function SheetHost(): ReactElement | null {
   const { sheet, isOpen, sheetKey } = useSheetStore();
+  // The store outlives a render error and Android's activity, and a sheet must not return with it.
+  useEffect(() => discardSheet, []);
   return sheet && <PresentedSheet key={sheetKey} sheet={sheet} isOpen={isOpen} />;
 }
 
@@ -50,7 +52,7 @@ function PresentedSheet({ sheet, isOpen }: { sheet: Sheet; isOpen: boolean }): R
       return () => subscription.remove();
     }
     sheetRef.current?.forceClose(EXIT_ANIMATION);
-    const timer = setTimeout(() => useSheetStore.setState({ sheet: null }), DURATIONS_MS.exit);
+    const timer = setTimeout(discardSheet, DURATIONS_MS.exit);
     return () => clearTimeout(timer);
   }, [isOpen]);
 

@@ -49,3 +49,12 @@ test('a prompt that another replaces answers false', async () => {
 
   expect(onAnswer).toHaveBeenCalledWith(false);
 });
+
+test('a prompt does not return when the app is mounted again', async () => {
+  await renderConfirmation();
+  await screen.unmount();
+
+  await renderWithProviders(<SheetHost />);
+
+  expect(screen.queryByText(PROMPT.title)).not.toBeOnTheScreen();
+});

@@ -41,3 +41,9 @@ export function closeSheet(): void {
   useSheetStore.setState({ isOpen: false });
   sheet?.onClose?.();
 }
+
+/** Removes the sheet without a closing animation. */
+export function discardSheet(): void {
+  closeSheet();
+  useSheetStore.setState({ sheet: null });
+}
