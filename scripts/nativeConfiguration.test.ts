@@ -64,6 +64,10 @@ describe('Android manifest', () => {
     ]);
   });
 
+  test('supports right-to-left views, which the pager needs', () => {
+    expect(readManifest()).toContain('android:supportsRtl="true"');
+  });
+
   test('declares the media playback service', () => {
     expect(readManifest()).toContain('android:foregroundServiceType="mediaPlayback"');
   });
@@ -71,6 +75,12 @@ describe('Android manifest', () => {
   test('opens rehal:// links', () => {
     expect(readManifest()).toContain('android:scheme="rehal"');
   });
+});
+
+test('the Android theme follows the system color scheme', () => {
+  expect(readGeneratedFile('android/app/src/main/res/values/styles.xml')).toContain(
+    'name="AppTheme" parent="Theme.AppCompat.DayNight',
+  );
 });
 
 describe('iOS Info.plist', () => {
