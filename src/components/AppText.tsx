@@ -35,7 +35,7 @@ export function useTextStyle(appearance: TextAppearance): TextStyle {
   };
 }
 
-export type AppTextProps = TextAppearance & TextProps;
+type AppTextProps = TextAppearance & TextProps;
 
 export function AppText({
   variant = 'body',

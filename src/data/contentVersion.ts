@@ -1,6 +1,6 @@
 import type { SqlExecutor } from './database';
 
-export interface ContentVersion {
+interface ContentVersion {
   version: string;
   searchIndexVersion: string;
 }

@@ -7,7 +7,7 @@ export const FONT_FAMILIES = {
   serif: 'NewsreaderSemiBold',
 } as const;
 
-export interface TextVariant {
+interface TextVariant {
   fontSize: number;
   /** In multiples of the font size. */
   lineHeightRatio: number;

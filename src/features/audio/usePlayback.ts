@@ -1,11 +1,10 @@
 import { useStore } from 'zustand';
 
 import { formatVerseId } from '@/quran/references';
-import type { VerseId, VerseReference } from '@/quran/types';
+import type { VerseId } from '@/quran/types';
 
 import { getAudioSession } from './audioSession';
 import type { Track } from './playback';
-import { playFromVerse } from './playbackActions';
 
 /** Renders the caller only when the selected value changes, not on every playback tick. */
 export function useTrack<Value>(selectValue: (track: Track | null) => Value): Value {
@@ -15,10 +14,6 @@ export function useTrack<Value>(selectValue: (track: Track | null) => Value): Va
 function getPlayingVerseId(track: Track | null): VerseId | null {
   if (!track?.verseNumber) return null;
   return formatVerseId({ chapter: track.chapter, number: track.verseNumber });
-}
-
-export function usePlayFromVerse(): (reference: VerseReference) => void {
-  return playFromVerse;
 }
 
 /** Stays set while paused. Null when the player is closed or the chapter has no timings. */

@@ -16,7 +16,7 @@ import { SheetHeader } from '@/components/SheetHeader';
 import { closeSheet, openSheet } from '@/components/sheetStore';
 import { TranslationExcerpt } from '@/components/TranslationExcerpt';
 import { formatReference, getChapter } from '@/data/chapters';
-import { usePlayFromVerse } from '@/features/audio/usePlayback';
+import { playFromVerse } from '@/features/audio/playbackActions';
 import { useIsVerseBookmarked, useToggleVerseBookmark } from '@/features/bookmarks/useBookmarks';
 import { getNoteHref, getReaderHref } from '@/features/navigation/hrefs';
 import { useHasNote } from '@/features/notes/useNotes';
@@ -51,7 +51,6 @@ function VerseActions({ verse, section, onOpenCommentary }: VerseActionsProps): 
   const hasNote = useHasNote(verse.id);
   const toggleBookmark = useToggleVerseBookmark();
   const shareText = useShareText();
-  const playFromVerse = usePlayFromVerse();
 
   const language = section === 'mushaf' ? defaultLanguage : getSectionLanguage(section);
   const text = formatVerseShareText(verse, language, getChapter(verse.chapter).nameLatin);
@@ -74,7 +73,7 @@ function VerseActions({ verse, section, onOpenCommentary }: VerseActionsProps): 
       run:
         onOpenCommentary ?? (() => router.push(getReaderHref(getTafseerSection(language), verse))),
     },
-    { label: 'Play from here', glyph: Play, run: () => playFromVerse(verse) },
+    { label: 'Play from here', glyph: Play, run: () => void playFromVerse(verse) },
   ];
 
   return (
