@@ -2,11 +2,11 @@ import { copyFile } from 'node:fs/promises';
 
 import { replaceFile, writeFileAtomically } from './files';
 import { createInputManifest } from './inputManifest';
-import { buildTextContent } from './loadContent';
 import { buildMushafLines } from './mushaf/mushafLines';
 import { createWordMeasurer } from './mushaf/wordWidths';
 import { HAFS_FONT_ASSET_PATH, HAFS_FONT_SOURCE_PATH, type OutputPaths } from './paths';
 import { loadPackageData } from './sources/packageData';
+import { buildTextContent } from './textContent';
 import type { SourceTexts } from './types';
 import { writeDatabase } from './writeDatabase';
 

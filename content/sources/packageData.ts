@@ -8,7 +8,7 @@ import { readJsonFile } from '../files';
 import { PACKAGE_DIRECTORY } from '../paths';
 import type { LayoutLine, PackageData } from '../types';
 
-export interface QuranJsonChapter {
+interface QuranJsonChapter {
   id: number;
   name: string;
   transliteration: string;

@@ -1,5 +1,3 @@
-import { loadDownloadedTexts } from './sources/downloadedTexts';
-import { loadPackageData } from './sources/packageData';
 import { buildTafseerBlocks } from './tafseer/blocks';
 import type { PackageData, SourceTexts, TextContent } from './types';
 import { assertChapterVerseCounts, buildVerses } from './verses';
@@ -14,9 +12,4 @@ export function buildTextContent(packageData: PackageData, texts: SourceTexts): 
       ...buildTafseerBlocks('ur', texts.tafseer.ur),
     ],
   };
-}
-
-/** Loads and validates the real content without writing any output. */
-export async function loadTextContent(): Promise<TextContent> {
-  return buildTextContent(await loadPackageData(), await loadDownloadedTexts());
 }
