@@ -1,11 +1,10 @@
 import path from 'node:path';
 
-import { PROJECT_DIRECTORY, type OutputPaths } from '../../content/paths';
-
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/generated');
+import type { OutputPaths } from '../../content/paths';
+import { GENERATED_DIRECTORY } from '../paths';
 
 export const STAND_IN_OUTPUT_PATHS: OutputPaths = {
-  databasePath: path.join(OUTPUT_DIRECTORY, 'content.db'),
-  searchExportPath: path.join(OUTPUT_DIRECTORY, 'search-export.jsonl'),
-  inputManifestPath: path.join(OUTPUT_DIRECTORY, 'input-manifest.json'),
+  databasePath: path.join(GENERATED_DIRECTORY, 'content.db'),
+  searchExportPath: path.join(GENERATED_DIRECTORY, 'search-export.jsonl'),
+  inputManifestPath: path.join(GENERATED_DIRECTORY, 'input-manifest.json'),
 };
