@@ -106,6 +106,12 @@ describe('without a mirror', () => {
     await expect(result).rejects.toBeInstanceOf(SourceUnavailableError);
     await expect(result).rejects.toThrow(/a\.json.*ECONNREFUSED/s);
   });
+
+  test('names the cause when every address of a host fails', async () => {
+    const cause = Object.assign(new AggregateError([]), { code: 'ENETUNREACH' });
+    jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('fetch failed', { cause }));
+    await expect(fetchFile(['/valid'])).rejects.toThrow('ENETUNREACH');
+  });
 });
 
 describe('with a mirror', () => {

@@ -97,9 +97,7 @@ async function downloadFile(source: Source, fileName: string): Promise<Uint8Arra
       hasChecksumMismatch = true;
       failures.push(`${url}: ${mismatch}`);
     } catch (error) {
-      // fetch() rejects with "fetch failed" and puts the network error in `cause`.
-      const { cause, message } = error as Error;
-      failures.push(`${url}: ${cause ? String(cause) : message}`);
+      failures.push(`${url}: ${describeRequestError(error as Error)}`);
     }
   }
   const message = [`${source.name}: cannot download ${fileName}`, ...failures].join('\n  ');
@@ -111,6 +109,15 @@ async function requestBytes(url: string): Promise<Uint8Array> {
   const body = await response.arrayBuffer();
   if (!response.ok) throw new Error(`HTTP status ${response.status}`);
   return new Uint8Array(body);
+}
+
+/**
+ * fetch() rejects with "fetch failed" and puts the network error in `cause`. For a host with
+ * several addresses, that is an AggregateError with a code and an empty message.
+ */
+function describeRequestError(error: Error): string {
+  const cause = error.cause as NodeJS.ErrnoException | undefined;
+  return cause?.message || cause?.code || error.message;
 }
 
 function describeChecksumMismatch(
