@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 
 import { getVerseCount } from '@/quran/references';
 
@@ -23,7 +25,10 @@ const SAMPLES_PER_WINDOW = 80;
 const EXCERPT_SECONDS = 4;
 const BUILD_TIMEOUT_MS = 300_000;
 
-const hasSources = getMirrorDirectory() || hasChapterAudio(AUDIO_OUTPUT_DIRECTORY, CHAPTER);
+const mirrorDirectory = getMirrorDirectory();
+const hasSources = mirrorDirectory
+  ? existsSync(path.join(mirrorDirectory, SOURCE_LOCK.recitation.mirrorPath))
+  : hasChapterAudio(AUDIO_OUTPUT_DIRECTORY, CHAPTER);
 const testWithRecitation = (hasSources && isFfmpegInstalled()) || process.env.CI ? test : test.skip;
 
 /** Returns the mean amplitude of each 10 ms of a file. */
@@ -68,7 +73,7 @@ testWithRecitation(
       SOURCE_LOCK.recitation,
       // Verse 1 starts with the basmala.
       timings.map(({ verse }) => formatVerseFileName(verse === 1 ? 1 : CHAPTER, verse)),
-      { mirrorDirectory: getMirrorDirectory() },
+      { mirrorDirectory },
     );
 
     const errorsMs = timings.map(({ startMs }, index) => {
