@@ -20,13 +20,39 @@ pub async fn search_text(
     parameters: &SearchParameters,
 ) -> sqlx::Result<SearchResponse> {
     let scopes = parameters.scope.list_text_scopes();
-    let mut words = stem_words(connection, split_words(&parameters.q)).await?;
-    let corrected_query = select_correction(connection, snapshot, scopes, &words).await?;
-    if let Some(query) = &corrected_query {
-        words = stem_words(connection, split_words(query)).await?;
+    let words = stem_words(connection, split_words(&parameters.q)).await?;
+    if let Some(query) = select_correction(connection, snapshot, scopes, &words).await? {
+        return search_corrected_query(connection, snapshot, parameters, query).await;
     }
+    let response = search_words(connection, snapshot, parameters, &words).await?;
+    if response.total == 0
+        && scopes.len() > 1
+        && let Some(query) = select_phrase_correction(connection, snapshot, scopes, &words).await?
+    {
+        return search_corrected_query(connection, snapshot, parameters, query).await;
+    }
+    Ok(response)
+}
 
-    let queries = create_queries(snapshot, scopes, &words);
+async fn search_corrected_query(
+    connection: &mut PgConnection,
+    snapshot: &IndexSnapshot,
+    parameters: &SearchParameters,
+    query: String,
+) -> sqlx::Result<SearchResponse> {
+    let words = stem_words(connection, split_words(&query)).await?;
+    let mut response = search_words(connection, snapshot, parameters, &words).await?;
+    response.corrected_query = (response.total > 0).then_some(query);
+    Ok(response)
+}
+
+async fn search_words(
+    connection: &mut PgConnection,
+    snapshot: &IndexSnapshot,
+    parameters: &SearchParameters,
+    words: &[QueryWord],
+) -> sqlx::Result<SearchResponse> {
+    let queries = create_queries(snapshot, parameters.scope.list_text_scopes(), words);
     let mut hits = find_word_hits(connection, &queries).await?;
 
     // A phrase match changes only the order, so those after the requested page are not needed.
@@ -41,7 +67,7 @@ pub async fn search_text(
     let variants;
     let variant_queries: Vec<_>;
     if needs_variants {
-        variants = fetch_arabic_variants(connection, &words).await?;
+        variants = fetch_arabic_variants(connection, words).await?;
         variant_queries = variants
             .iter()
             .flat_map(|words| create_queries(snapshot, &[TextScope::Ar], words))
@@ -58,7 +84,7 @@ pub async fn search_text(
     Ok(SearchResponse {
         items: build_items(connection, &page).await?,
         total,
-        corrected_query: corrected_query.filter(|_| total > 0),
+        corrected_query: None,
         search_index_version: snapshot.version.clone(),
     })
 }
@@ -94,10 +120,7 @@ async fn select_correction(
     for candidate in candidates {
         let words = stem_words(connection, split_words(&candidate)).await?;
         let queries = create_queries(snapshot, scopes, &words);
-        if !find_phrase_hits(connection, &queries, Rank::Phrase, Some(1))
-            .await?
-            .is_empty()
-        {
+        if has_phrase_hit(connection, &queries).await? {
             return Ok(Some(candidate));
         }
         if fallback.is_none() && !find_word_hits(connection, &queries).await?.is_empty() {
@@ -105,6 +128,38 @@ async fn select_correction(
         }
     }
     Ok(fallback)
+}
+
+/// Corrects a query that has no result against one scope at a time, since a typo can be a word of
+/// another scope: "teh" is Roman Urdu. Such a word may be intended, so only a phrase is accepted.
+async fn select_phrase_correction(
+    connection: &mut PgConnection,
+    snapshot: &IndexSnapshot,
+    scopes: &[TextScope],
+    typed_words: &[QueryWord],
+) -> sqlx::Result<Option<String>> {
+    for &scope in scopes {
+        let vocabulary = snapshot.get_vocabulary(scope);
+        let known_words = typed_words.iter().filter(|word| word.has_match(vocabulary));
+        if 2 * known_words.count() < typed_words.len() {
+            continue;
+        }
+        for candidate in list_corrected_queries(typed_words, &[vocabulary]) {
+            let words = build_query_words(split_words(&candidate), &[]);
+            if has_phrase_hit(connection, &create_queries(snapshot, &[scope], &words)).await? {
+                return Ok(Some(candidate));
+            }
+        }
+    }
+    Ok(None)
+}
+
+async fn has_phrase_hit(
+    connection: &mut PgConnection,
+    queries: &[ScopeQuery<'_>],
+) -> sqlx::Result<bool> {
+    let hits = find_phrase_hits(connection, queries, Rank::Phrase, Some(1)).await?;
+    Ok(!hits.is_empty())
 }
 
 async fn stem_words(

@@ -126,6 +126,29 @@ async fn corrects_a_typo_that_is_a_word_of_another_language(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn corrects_a_phrase_whose_known_words_all_occur_in_another_language(pool: PgPool) {
+    let export = Export::new()
+        .with_verses("en", &["Top of the hill"])
+        .with_verses("roman", &["teh (top of)"]);
+    let app = TestApp::with_export(&pool, export).await;
+
+    assert_eq!(
+        search_correction(&app, "top of teh hlil", "all").await,
+        "top of the hill"
+    );
+}
+
+#[sqlx::test]
+async fn does_not_correct_a_word_of_another_language_outside_a_phrase(pool: PgPool) {
+    let export = Export::new()
+        .with_verses("en", &["Musa learned the names"])
+        .with_verses("roman", &["namaz", "Musa"]);
+    let app = TestApp::with_export(&pool, export).await;
+
+    assert_eq!(app.search("musa namaz", "scope=all").await["total"], 0);
+}
+
+#[sqlx::test]
 async fn does_not_correct_a_word_that_has_a_match(pool: PgPool) {
     let app = TestApp::with_english_verses(&pool, &["form", "from from from"]).await;
 
