@@ -4,6 +4,8 @@ use std::process::{Child, Command, Output, Stdio};
 
 use sqlx::{AssertSqlSafe, PgPool};
 
+use crate::search_app::format_search_uri;
+
 const UNREACHABLE_DATABASE_URL: &str = "postgres:///rehal?host=/no-such-socket-directory";
 
 fn create_command(subcommand: &str, database_url: &str) -> Command {
@@ -38,6 +40,16 @@ fn terminate_server(server: Child) -> Output {
     server.wait_with_output().unwrap()
 }
 
+/// Returns the whole response, from its status line on.
+fn send_get_request(address: &str, uri: &str) -> String {
+    let mut stream = TcpStream::connect(address).unwrap();
+    let request = format!("GET {uri} HTTP/1.0\r\n\r\n");
+    stream.write_all(request.as_bytes()).unwrap();
+    let mut response = String::new();
+    stream.read_to_string(&mut response).unwrap();
+    response
+}
+
 #[test]
 fn listens_on_loopback_by_default() {
     let (server, address) = start_server();
@@ -56,11 +68,7 @@ fn exits_successfully_on_sigterm() {
 #[test]
 fn logs_the_route_but_not_the_query() {
     let (server, address) = start_server();
-    let mut stream = TcpStream::connect(address).unwrap();
-    stream
-        .write_all(b"GET /search?q=confidential HTTP/1.0\r\n\r\n")
-        .unwrap();
-    stream.read_to_end(&mut Vec::new()).unwrap();
+    send_get_request(&address, "/search?q=confidential");
 
     let log = String::from_utf8(terminate_server(server).stderr).unwrap();
 
@@ -68,6 +76,18 @@ fn logs_the_route_but_not_the_query() {
         log.contains("/search") && !log.contains("confidential"),
         "{log}"
     );
+}
+
+#[test]
+fn accepts_the_url_of_the_longest_valid_query() {
+    let (server, address) = start_server();
+    let four_byte_letters = "𠀀".repeat(2000);
+
+    let response = send_get_request(&address, &format_search_uri(&four_byte_letters, ""));
+    terminate_server(server);
+
+    // The request passed validation and reached the unreachable database.
+    assert!(response.starts_with("HTTP/1.0 503"), "{response}");
 }
 
 #[test]
