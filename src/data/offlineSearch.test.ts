@@ -58,6 +58,10 @@ describe('matching', () => {
     },
   );
 
+  test('finds the same verses for a word that fills the whole query as for the word', async () => {
+    expect(await findRefs('of '.repeat(666), 'en')).toEqual(await findRefs('of', 'en'));
+  });
+
   test('corrects no spelling', async () => {
     expect(await findRefs('elephnat', 'en')).toEqual([]);
   });

@@ -7,9 +7,12 @@ import {
 } from '@/quran/searchResults';
 import type { TextQuery } from '@/quran/textMatching';
 
+import { SEARCH_TABLES } from './contentSchema';
 import type { SqlExecutor } from './database';
 import { buildTextQuery, formatLooseTerm, quoteFtsString } from './queryTerms';
-import { SEARCH_TABLES } from './contentSchema';
+
+/** Natural text has fewer words than this per distinct word. */
+const MAX_WORDS_PER_TERM = 4;
 
 /** Best first. The server ranks by the same rules. */
 const MATCH_RANKS = ['phrase', 'exactWords', 'looseWords'] as const;
@@ -59,15 +62,30 @@ async function selectScopeMatches(
     await selectRows(query.terms.map(({ word }) => quoteFtsString(word)).join(' AND ')),
   );
   const phraseRows =
-    query.words.length > 1
-      ? new Set(await selectRows(quoteFtsString(query.words.join(' '))))
-      : exactRows;
+    query.words.length > 1 ? new Set(await selectPhraseRowIds(database, query, scope)) : exactRows;
 
   const getRank = (rowId: number): MatchRank => {
     if (phraseRows.has(rowId)) return 'phrase';
     return exactRows.has(rowId) ? 'exactWords' : 'looseWords';
   };
   return looseRows.map((verseIndex) => ({ scope, verseIndex, rank: getRank(verseIndex), query }));
+}
+
+/**
+ * FTS5 reads a word's positions again for each repetition in a phrase, so a very repetitive phrase
+ * is matched in full only if its start occurs.
+ */
+async function selectPhraseRowIds(
+  database: SqlExecutor,
+  { words, terms }: TextQuery,
+  scope: TextScope,
+): Promise<number[]> {
+  const selectRows = (phraseWords: readonly string[]): Promise<number[]> =>
+    selectRowIds(database, SEARCH_TABLES[scope], quoteFtsString(phraseWords.join(' ')));
+
+  const leadingWords = words.slice(0, terms.length * MAX_WORDS_PER_TERM);
+  const rowIds = await selectRows(leadingWords);
+  return rowIds.length > 0 && leadingWords.length < words.length ? selectRows(words) : rowIds;
 }
 
 /** One JSON value crosses the native boundary much faster than thousands of rows. */
