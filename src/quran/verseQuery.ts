@@ -9,7 +9,9 @@ export type VerseQuery =
   | { kind: 'chapters'; chapters: readonly Chapter[] }
   | { kind: 'invalid'; message: string };
 
-// The patterns match normalized text.
+const NUMBER_RANGE = /^\P{Nd}*\p{Nd}+\s*[-–]\s*\p{Nd}/u;
+
+// The next patterns match normalized text.
 const JUZ_WORD = /^(?:juzz?|j[ou]z[ue]?|(?:si?e?)?paa?rah?|س?ي?پار[ها]|(?:ال)?جز[ءو]?)$/;
 const FILLER_WORD =
   /^(?:s(?:u|oo)ra[ht]?|chapter|verse|aa?ya[ht]?|no|q|quran|سور[هت]|اي[هت]|نمبر)$/;
@@ -32,7 +34,14 @@ export function parseVerseQuery(query: string, chapters: readonly Chapter[]): Ve
     return parseJuz(words.includes('amma') ? JUZ_COUNT : firstNumber);
   }
   if (firstNumber === undefined) return listChapters(filterChapters(query, chapters));
-  if (secondNumber !== undefined) return parseVerse(chapters[firstNumber - 1], secondNumber);
+  if (secondNumber !== undefined) {
+    // "Yasin 1-5" is a range of that chapter's verses; "Yasin 36-5" and "1-5" are pairs.
+    const [rangeChapter] =
+      name && NUMBER_RANGE.test(query) ? findNamedChapters(name, chapters) : [];
+    return rangeChapter && rangeChapter.id !== firstNumber
+      ? parseVerse(rangeChapter, firstNumber)
+      : parseVerse(chapters[firstNumber - 1], secondNumber);
+  }
   if (name === '') {
     const matches = filterChapters(String(firstNumber), chapters);
     return matches.length > 0 ? listChapters(matches) : INVALID_CHAPTER_NUMBER;
