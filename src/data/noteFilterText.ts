@@ -17,11 +17,16 @@ const CANONICAL_SYMBOLS: Record<string, string> = {
   '٪': '%',
 };
 
-/** Like `normalizeText`, but keeps each symbol as a token: "100%" becomes "100 %". */
+/** Also merges Urdu's ے and ں into the letters that an Arabic keyboard has for them. */
+function normalizeLetters(text: string): string {
+  return normalizeText(text).replaceAll('ے', 'ي').replaceAll('ں', 'ن');
+}
+
+/** Like `normalizeLetters`, but keeps each symbol as a token: "100%" becomes "100 %". */
 function normalizeWithSymbols(text: string): string {
   return [...text.matchAll(WORDS_OR_SYMBOL)]
     .map(([words, symbol]) =>
-      symbol ? (CANONICAL_SYMBOLS[symbol] ?? symbol) : normalizeText(words),
+      symbol ? (CANONICAL_SYMBOLS[symbol] ?? symbol) : normalizeLetters(words),
     )
     .filter((tokens) => tokens !== '')
     .join(' ');

@@ -39,6 +39,7 @@ describe('by text', () => {
     ['no accents', 'ecole', 'ÉCOLE'],
     ['no Arabic vowel marks', 'الصبر', 'الصَّبْرُ جميل'],
     ['an Arabic keyboard for Urdu text', 'نيكي', 'نیکی کا اجر'],
+    ['an Arabic keyboard for Urdu final letters', 'نهين كرتي', 'صبر نہیں کرتے'],
     ['Latin digits for Urdu digits', '786', 'عدد ۷۸۶'],
     ['a straight apostrophe for a curly one', "qur'an", 'The Qur’an'],
     ['no apostrophe', 'quran', 'The Qur’an'],
