@@ -49,3 +49,11 @@ test('an unknown link offers the way to Home', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /^Start reading/ })).toBeVisible();
 });
+
+test('the chapter picker opens at the current chapter', async ({ page }) => {
+  await page.goto('/read/en/36/1');
+
+  await page.getByRole('button', { name: /^Ya-Sin, English Translation/ }).tap();
+
+  await expect(page.getByRole('dialog').getByRole('button', { name: /^Ya-Sin/ })).toBeInViewport();
+});

@@ -23,6 +23,7 @@ export const SHEET_GUTTER = 20;
 
 const ENTER_ANIMATION = { duration: DURATIONS_MS.enter, easing: Easing.out(Easing.cubic) };
 const EXIT_ANIMATION = { duration: DURATIONS_MS.exit, easing: Easing.in(Easing.cubic) };
+const HANDLE_HEIGHT = 24;
 const TALL_SNAP_POINTS = ['100%'];
 
 /** Shows the sheet of `openSheet`. Mounted once, above the navigator. */
@@ -94,7 +95,8 @@ function PresentedSheet({ sheet, isOpen }: { sheet: Sheet; isOpen: boolean }): R
           : { maxDynamicContentSize: height - topInset })}
       >
         {sheet.isTall ? (
-          sheet.content
+          // The library sets its own height only after mounting, too late for a list's first scroll.
+          <View style={{ height: height - topInset - HANDLE_HEIGHT }}>{sheet.content}</View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}>
@@ -126,6 +128,6 @@ const styles = StyleSheet.create({
   closing: { pointerEvents: 'box-only' },
   content: { paddingHorizontal: SHEET_GUTTER },
   background: { borderTopLeftRadius: RADII.bar, borderTopRightRadius: RADII.bar },
-  handleArea: { alignItems: 'center', paddingVertical: 10 },
+  handleArea: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 40, height: 4, borderRadius: RADII.circle },
 });
