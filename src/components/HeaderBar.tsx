@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE, GUTTER, LIST_GAP, TOUCH_TARGET } from '@/theme/tokens';
 
@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import { useBarStyle } from './useBarStyle';
+
+/** Below this window width, four buttons leave a full-size title too little room. */
+const NARROW_WIDTH = 360;
 
 interface HeaderBarProps {
   title: string;
@@ -30,16 +33,19 @@ export function HeaderBar({
   children,
 }: HeaderBarProps): ReactElement {
   const barStyle = useBarStyle('header');
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const maxFontScale = isNarrow ? 1 : COMPACT_MAX_FONT_SCALE;
   const titles = (
     <>
       <View style={styles.titleRow}>
         <AppText
           role="heading"
           variant="cardTitle"
+          fontSize={isNarrow ? 16 : undefined}
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.7}
-          maxFontScale={COMPACT_MAX_FONT_SCALE}
+          maxFontScale={maxFontScale}
           style={styles.title}
         >
           {title}
@@ -52,7 +58,7 @@ export function HeaderBar({
           fontSize={12}
           color="secondaryText"
           numberOfLines={1}
-          maxFontScale={COMPACT_MAX_FONT_SCALE}
+          maxFontScale={maxFontScale}
           style={styles.subtitle}
         >
           {subtitle}
@@ -61,7 +67,7 @@ export function HeaderBar({
     </>
   );
   return (
-    <View style={[barStyle, styles.bar]}>
+    <View style={[barStyle, styles.bar, isNarrow && styles.narrowBar]}>
       <IconButton label="Back" glyph={ChevronLeft} color="text" onPress={onBack} />
       {titleAction ? (
         <Touchable
@@ -89,6 +95,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  narrowBar: { marginHorizontal: GUTTER / 2 },
   titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   title: { flexShrink: 1, paddingTop: 3 },

@@ -12,11 +12,12 @@ import {
 
 import { isRightToLeft } from '@/quran/textDirection';
 import { useTheme } from '@/theme/ThemeContext';
-import { GUTTER, RADII, TOUCH_TARGET } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, GUTTER, RADII, TOUCH_TARGET } from '@/theme/tokens';
 
 import { useTextStyle } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useInputColors } from './useInputColors';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -32,8 +33,12 @@ export function SearchField({
   style,
   ...inputProps
 }: SearchFieldProps): ReactElement {
-  const { colors, scheme } = useTheme();
-  const { color, fontSize } = useTextStyle({ variant: 'label', maxFontScale: 1.5 });
+  const { colors } = useTheme();
+  const inputColors = useInputColors();
+  const { color, fontSize } = useTextStyle({
+    variant: 'label',
+    maxFontScale: COMPACT_MAX_FONT_SCALE,
+  });
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? colors.accent : colors.cardBorder;
   return (
@@ -46,9 +51,7 @@ export function SearchField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         placeholder={label}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        keyboardAppearance={scheme}
+        {...inputColors}
         allowFontScaling={false}
         autoCapitalize="none"
         autoCorrect={false}

@@ -23,6 +23,8 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
+  // Four enlarged labels do not fit a small phone's width.
+  const maxFontScale = options.length > 3 ? 1 : COMPACT_MAX_FONT_SCALE;
   const isTabList = optionRole === 'tab';
   return (
     <View
@@ -48,7 +50,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant={isSelected ? 'strongDetail' : 'detail'}
                 color={isSelected ? 'accent' : 'secondaryText'}
-                maxFontScale={COMPACT_MAX_FONT_SCALE}
+                maxFontScale={maxFontScale}
                 style={styles.label}
               >
                 {option.label}

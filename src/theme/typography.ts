@@ -29,7 +29,7 @@ const SEMIBOLD: TextStyle = { fontWeight: '600' };
 const RIGHT_TO_LEFT: TextStyle = { textAlign: 'right', writingDirection: 'rtl' };
 
 export const TEXT_VARIANTS = {
-  screenTitle: defineVariant(32, 1.3, 1.3, SERIF),
+  screenTitle: defineVariant(32, 1.3, 1.1, SERIF),
   title: defineVariant(24, 1.3, 1.5, SERIF),
   cardTitle: defineVariant(20, 1.3, 1.5, SERIF),
   body: defineVariant(16, 1.625, 2),

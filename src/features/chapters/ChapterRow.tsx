@@ -10,7 +10,7 @@ import { formatChapterSummary } from '@/data/chapters';
 import { ChapterDownloadButton } from '@/features/audio/ChapterDownloadButton';
 import { getReaderHref } from '@/features/navigation/hrefs';
 import type { Chapter, TextSection } from '@/quran/types';
-import { GUTTER, LIST_GAP } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, GUTTER, LIST_GAP } from '@/theme/tokens';
 
 interface ChapterRowProps {
   chapter: Chapter;
@@ -28,10 +28,10 @@ export function ChapterRow({ chapter, section }: ChapterRowProps): ReactElement 
       >
         <StarBadge number={chapter.id} />
         <View style={styles.labels}>
-          <AppText variant="strongLabel" maxFontScale={1.5}>
+          <AppText variant="strongLabel" maxFontScale={COMPACT_MAX_FONT_SCALE}>
             {chapter.nameLatin}
           </AppText>
-          <AppText variant="caption" color="secondaryText" maxFontScale={1.5}>
+          <AppText variant="caption" color="secondaryText" maxFontScale={COMPACT_MAX_FONT_SCALE}>
             {summary}
           </AppText>
         </View>

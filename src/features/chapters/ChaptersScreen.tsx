@@ -68,7 +68,7 @@ export function ChaptersScreen({ requestedSection }: ChaptersScreenProps): React
         <EmptyState
           glyph={SearchX}
           title="No chapter found"
-          message="Try another spelling, or a number from 1 to 114."
+          message="Try another spelling, or a chapter number from 1 to 114."
           action={{ label: 'Show all chapters', onPress: () => setFilterText('') }}
         />
       )}
