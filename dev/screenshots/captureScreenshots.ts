@@ -66,10 +66,9 @@ function parseCapture(): Capture {
 async function captureState(browser: Browser, stateName: string, capture: Capture): Promise<void> {
   const openState = SCREEN_STATES[stateName];
   if (!openState) throw new Error(`"${stateName}" is not a key of SCREEN_STATES`);
-  const { PREVIEW_URL = '', API_URL = '' } = process.env;
   const page = await openPhonePage(browser, {
-    baseURL: PREVIEW_URL,
-    apiUrl: API_URL,
+    baseURL: process.env.PREVIEW_URL ?? '',
+    apiUrl: process.env.API_URL ?? '',
     viewport: capture.viewport,
     deviceScaleFactor: 1.5,
   });

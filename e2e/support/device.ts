@@ -8,15 +8,6 @@ export async function simulateMobileData(page: Page, isOnMobileData: boolean): P
   }, isOnMobileData);
 }
 
-/** Reserves the space of a status bar and a home indicator. Call it before `goto`. */
-export async function simulateSafeArea(
-  page: Page,
-  insets: { top: number; bottom: number },
-): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-}
-
 /** Sets the phone's text size, where 1 is the default. Call it before `goto`. */
 export async function simulateFontScale(page: Page, fontScale: number): Promise<void> {
   await page.addInitScript(`window.previewFontScale = ${fontScale}`);

@@ -36,7 +36,7 @@ async function openMushaf(page: Page, pageNumber: number): Promise<void> {
 
 async function openSheet(page: Page, buttonName: string | RegExp): Promise<void> {
   await tapControl(page, 'button', buttonName);
-  await page.getByRole('dialog').getByRole('heading').first().hover({ trial: true });
+  await expect(page.getByRole('dialog').getByRole('heading').first()).toBeInViewport();
 }
 
 async function submitSearch(page: Page, query: string, expectedText: RegExp): Promise<void> {
