@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { TouchableCard } from '@/components/Card';
@@ -19,10 +19,16 @@ export function NoteRow({ note }: { note: NoteSummary }): ReactElement {
   const day = formatDay(note.updatedAt);
   const firstLine = note.firstLine || 'Empty draft';
   const labelParts = [formatReference(reference), note.isDraft && 'Draft', day, firstLine];
+
+  function openEditor(): void {
+    Keyboard.dismiss();
+    router.push(getNoteHref(reference));
+  }
+
   return (
     <TouchableCard
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => router.push(getNoteHref(reference))}
+      onPress={openEditor}
       style={styles.card}
     >
       <EntryHeading

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { upsertNote } from '@/data/notes';
 import { openDatabase } from '@/data/openDatabase';
@@ -32,6 +33,16 @@ test('a row has the reference, date and first line, and opens the editor', async
   );
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Review\nlater');
+});
+
+test('opening a note closes the filter’s keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderNotes();
+
+  await fireEvent.press(screen.getByRole('button', { name: /^Al-Baqarah 2:255/ }));
+  await screen.findByLabelText('Note');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('the filter narrows the list', async () => {
