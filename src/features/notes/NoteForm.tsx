@@ -6,6 +6,8 @@ import { useStore } from 'zustand';
 import { AppText, useTextStyle } from '@/components/AppText';
 import { useBottomInset } from '@/components/bottomInset';
 import { Button } from '@/components/Button';
+import { formatCount } from '@/components/formatCount';
+import { useInputColors } from '@/components/useInputColors';
 import { useKeyboardHeight } from '@/components/useKeyboardHeight';
 import { isRightToLeft } from '@/quran/textDirection';
 import { useTheme } from '@/theme/ThemeContext';
@@ -106,7 +108,8 @@ interface NoteFieldProps {
 }
 
 function NoteField({ text, onChangeText }: NoteFieldProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const inputColors = useInputColors();
   const textStyle = useTextStyle({ variant: isRightToLeft(text) ? 'urdu' : 'body' });
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? colors.accent : colors.cardBorder;
@@ -120,17 +123,11 @@ function NoteField({ text, onChangeText }: NoteFieldProps): ReactElement {
       onFocus={() => setIsFocused(true)}
       onBlur={() => setIsFocused(false)}
       placeholder="Write a note on this verse"
-      placeholderTextColor={colors.secondaryText}
-      selectionColor={colors.accent}
-      keyboardAppearance={scheme}
+      {...inputColors}
       allowFontScaling={false}
       style={[styles.field, textStyle, { backgroundColor: colors.surface, borderColor }]}
     />
   );
-}
-
-function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomInset } from '@/components/bottomInset';
+import { formatCount } from '@/components/formatCount';
 import { HeaderBar } from '@/components/HeaderBar';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
@@ -99,10 +100,8 @@ function renderNote({ item }: { item: NoteSummary }): ReactElement {
 
 function formatNoteCount({ notes, totalCount }: NoteList): string {
   if (totalCount === 0) return '';
-  const total = `${totalCount.toLocaleString('en-US')} ${totalCount === 1 ? 'note' : 'notes'}`;
-  return notes.length === totalCount
-    ? total
-    : `${notes.length.toLocaleString('en-US')} of ${total}`;
+  const total = `${formatCount(totalCount)} ${totalCount === 1 ? 'note' : 'notes'}`;
+  return notes.length === totalCount ? total : `${formatCount(notes.length)} of ${total}`;
 }
 
 const styles = StyleSheet.create({

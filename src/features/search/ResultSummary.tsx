@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { formatCount } from '@/components/formatCount';
 import { Icon } from '@/components/Icon';
 import { useTheme } from '@/theme/ThemeContext';
 import { COMPACT_MAX_FONT_SCALE, RADII } from '@/theme/tokens';
@@ -38,7 +39,7 @@ export function ResultSummary({ results, isLoading }: ResultSummaryProps): React
 }
 
 function formatResultCount(total: number): string {
-  return total === 1 ? '1 result' : `${total.toLocaleString('en')} results`;
+  return total === 1 ? '1 result' : `${formatCount(total)} results`;
 }
 
 const styles = StyleSheet.create({

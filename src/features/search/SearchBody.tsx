@@ -2,6 +2,7 @@ import Hash from 'lucide-react-native/icons/hash';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { ReactElement } from 'react';
 
+import { formatCount } from '@/components/formatCount';
 import { EmptyState, ErrorState } from '@/components/states';
 
 import { NoMatches } from './NoMatches';
@@ -19,7 +20,7 @@ const LENGTH_HINTS = {
   },
   tooLong: {
     title: 'That is too long',
-    message: `Search for up to ${MAX_QUERY_LENGTH.toLocaleString('en')} characters.`,
+    message: `Search for up to ${formatCount(MAX_QUERY_LENGTH)} characters.`,
   },
 };
 
