@@ -60,3 +60,13 @@ test('a deleted note leaves none of its words in the filter texts', async () => 
 
   expect(await selectNoteFilterTexts(database)).toEqual([]);
 });
+
+test.each([200, 250])('reads one filter text for each of %i notes', async (noteCount) => {
+  const database = await openTestDatabase();
+  const verseIds = Array.from({ length: noteCount }, (_, index) => `2:${index + 1}`);
+  for (const verseId of verseIds) await upsertNote(database, { ...NOTE, id: verseId, verseId });
+
+  const filterTexts = await selectNoteFilterTexts(database);
+
+  expect(filterTexts.map(({ verseId }) => verseId)).toEqual(verseIds);
+});

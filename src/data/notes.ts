@@ -31,8 +31,15 @@ export interface NoteFilterText {
   filterText: string;
 }
 
+interface FilterTextRow extends NoteFilterText {
+  rowId: number;
+}
+
 /** 200 characters are more than a row shows on the widest screen. */
 const FIRST_LINE = /^.{0,200}/u;
+
+/** The filter texts can be megabytes. Other statements run between two batches. */
+const FILTER_TEXT_BATCH_SIZE = 100;
 
 export async function selectNoteVerseIds(database: SqlExecutor): Promise<VerseId[]> {
   const rows = await database.selectAll<{ verseId: VerseId }>(
@@ -73,13 +80,17 @@ export async function selectNoteSummaries(database: SqlExecutor): Promise<NoteSu
 /** Returns the filter text of every saved note and every draft. */
 export async function selectNoteFilterTexts(database: SqlExecutor): Promise<NoteFilterText[]> {
   const drafts = await selectNoteDrafts(database);
-  const notes = await database.selectAll<NoteFilterText>(
-    'SELECT verse_id AS verseId, filter_text AS filterText FROM note_filter_texts',
-  );
-  return [
-    ...drafts.map(({ verseId, body }) => ({ verseId, filterText: createFilterText(body) })),
-    ...notes,
-  ];
+  const filterTexts = drafts.map(({ verseId, body }) => ({
+    verseId,
+    filterText: createFilterText(body),
+  }));
+  let lastRowId: number | undefined = 0;
+  while (lastRowId !== undefined) {
+    const batch: FilterTextRow[] = await selectFilterTextBatch(database, lastRowId);
+    filterTexts.push(...batch);
+    lastRowId = batch[FILTER_TEXT_BATCH_SIZE - 1]?.rowId;
+  }
+  return filterTexts;
 }
 
 /** Also deletes the verse's draft. An existing note keeps its ID and creation time. */
@@ -126,6 +137,17 @@ export function deleteNoteDraft(database: SqlExecutor, verseId: VerseId): Promis
 function selectNoteDrafts(database: SqlExecutor): Promise<NoteDraft[]> {
   return database.selectAll<NoteDraft>(
     'SELECT verse_id AS verseId, updated_at AS updatedAt, body FROM note_drafts',
+  );
+}
+
+function selectFilterTextBatch(
+  database: SqlExecutor,
+  afterRowId: number,
+): Promise<FilterTextRow[]> {
+  return database.selectAll(
+    `SELECT rowid AS rowId, verse_id AS verseId, filter_text AS filterText FROM note_filter_texts
+     WHERE rowid > ? ORDER BY rowid LIMIT ${FILTER_TEXT_BATCH_SIZE}`,
+    [afterRowId],
   );
 }
 

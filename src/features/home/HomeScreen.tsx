@@ -10,6 +10,7 @@ import { ScreenTitle } from '@/components/ScreenTitle';
 import { ScrollContent } from '@/components/ScrollContent';
 import { openGoToVerse } from '@/features/chapters/goToVerseSheet';
 import { getReaderHref } from '@/features/navigation/hrefs';
+import { NoteListPreloader } from '@/features/notes/NoteListPreloader';
 import { useSettings } from '@/features/preferences/settingsStore';
 import type { VerseReference } from '@/quran/types';
 import { LIST_GAP } from '@/theme/tokens';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactElement {
         <SectionTiles />
         <Shortcuts />
       </ScrollContent>
+      <NoteListPreloader />
     </Screen>
   );
 }
