@@ -15,6 +15,13 @@ export async function selectVerse(database: SqlExecutor, verseId: VerseId): Prom
   return verse;
 }
 
+export function selectVerses(database: SqlExecutor, verseIds: VerseId[]): Promise<Verse[]> {
+  return database.selectAll<Verse>(
+    `SELECT ${VERSE_COLUMNS} FROM verses WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(verseIds)],
+  );
+}
+
 export function selectChapterVerses(database: SqlExecutor, chapter: number): Promise<Verse[]> {
   return database.selectAll<Verse>(
     `SELECT ${VERSE_COLUMNS} FROM verses WHERE chapter = ? ORDER BY number`,

@@ -14,6 +14,7 @@ import { ScreenTitle } from '@/components/ScreenTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { EmptyState } from '@/components/states';
 import type { Bookmark } from '@/data/bookmarks';
+import { useVersePreload } from '@/data/useVerse';
 import { getChaptersHref, getMushafHref } from '@/features/navigation/hrefs';
 import { useSettings } from '@/features/preferences/settingsStore';
 import { GUTTER, LIST_GAP } from '@/theme/tokens';
@@ -28,11 +29,19 @@ const KIND_OPTIONS: Option<BookmarkKind>[] = [
   { value: 'page', label: 'Pages' },
 ];
 
+/** These rows fill a screen. They render once, with their text; later rows read their own. */
+const PRELOADED_ROW_COUNT = 12;
+
 export function BookmarksScreen(): ReactElement {
   const [kind, setKind] = useState<BookmarkKind>('verse');
   const [isEditing, setIsEditing] = useState(false);
   const allBookmarks = useBookmarkStore((state) => state.bookmarks);
   const bookmarks = useMemo(() => listBookmarks(allBookmarks, kind), [allBookmarks, kind]);
+  const isPreloading = useVersePreload(
+    bookmarks
+      .slice(0, PRELOADED_ROW_COUNT)
+      .flatMap((bookmark) => (bookmark.kind === 'verse' ? bookmark.verseId : [])),
+  );
   const paddingBottom = useBottomInset() + GUTTER;
   const isEmpty = bookmarks.length === 0;
   if (isEmpty && isEditing) setIsEditing(false);
@@ -59,9 +68,8 @@ export function BookmarksScreen(): ReactElement {
         onChange={setKind}
         style={styles.tabs}
       />
-      {isEmpty ? (
-        <EmptyBookmarks kind={kind} />
-      ) : (
+      {isEmpty && <EmptyBookmarks kind={kind} />}
+      {!isEmpty && !isPreloading && (
         <FlashList
           key={kind}
           data={bookmarks}

@@ -18,7 +18,7 @@ import { ARABIC_FONT_SIZES } from '@/theme/tokens';
 
 import { BookmarkCard } from './BookmarkCard';
 
-/** Holds a line's height while its text loads. Each row reads its own, so any list opens at once. */
+/** Holds a line's height while its text loads. */
 const BLANK_LINE = '\u00a0';
 /** A page can start with a verse of one word. */
 const EXCERPT_VERSE_COUNT = 3;
