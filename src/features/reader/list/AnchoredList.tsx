@@ -61,6 +61,7 @@ export function AnchoredList<Row extends ReaderRow>({
   const [initialKey] = useState(anchorKey);
   const topKeyRef = useRef(initialKey);
   const destinationKeyRef = useRef<string | null>(null);
+  const [isDrawn, setIsDrawn] = useState(false);
   const isMotionReduced = useReducedMotion();
   const viewportHeight = useWindowDimensions().height;
   // The padding lets a chapter's last rows reach the top edge.
@@ -68,7 +69,7 @@ export function AnchoredList<Row extends ReaderRow>({
 
   const { mountedRows, getMetrics, handleRowLayout, handleScroll, cancelTrim } = useMountedRows({
     rows,
-    canAdjustOffset,
+    canAdjustOffset: canAdjustOffset && isDrawn,
     anchorKey: initialKey,
     viewportHeight,
     endPadding,
@@ -108,7 +109,14 @@ export function AnchoredList<Row extends ReaderRow>({
       maintainVisibleContentPosition={MAINTAIN_POSITION}
       contentContainerStyle={{ paddingBottom: endPadding }}
       showsVerticalScrollIndicator={false}
+      // The top of the content is only the first mounted row.
+      scrollsToTop={false}
+      // Android focuses selectable text on a touch, and would scroll it from under the finger.
+      scrollsChildToFocus={false}
       scrollEventThrottle={16}
+      // Layout events precede the native mount. Rows added above in that same mount would have no
+      // visible row to hold still, and the list would open at the first of them.
+      onLayout={() => requestAnimationFrame(() => setIsDrawn(true))}
       onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
       onScrollBeginDrag={() => {
         destinationKeyRef.current = null;

@@ -83,9 +83,29 @@ it('never trims a row that it would add again', () => {
 
 it('trims a long list to the rows around the viewport', () => {
   const rows = Array.from({ length: 1000 }, () => ({ height: 400, estimatedHeight: 400 }));
-  const range = { start: 0, end: 1000 };
+  let range = { start: 0, end: 1000 };
 
-  expect(trimRange(range, getMetrics(rows, range, 500))).toEqual({ start: 494, end: 509 });
+  for (let trimCount = 0; trimCount < 100; trimCount++) {
+    range = trimRange(range, getMetrics(rows, range, 500));
+  }
+
+  expect(range).toEqual({ start: 494, end: 509 });
+});
+
+it('never trims so much that the platform would clamp the offset', () => {
+  fc.assert(
+    fc.property(anyList, ({ rows, topIndex }) => {
+      const fullRange = { start: 0, end: rows.length };
+      const metrics = getMetrics(rows, fullRange, topIndex);
+      const { start, end } = trimRange(fullRange, metrics);
+      fc.pre(start > 0);
+
+      const maxOffset = sumHeights(metrics.heights.slice(start, end)) - metrics.viewportHeight;
+
+      expect(metrics.offset).toBeLessThanOrEqual(maxOffset);
+    }),
+    OPTIONS,
+  );
 });
 
 it('finds the top row despite a rounding error in the offset', () => {

@@ -73,14 +73,18 @@ export function extendRange(
     : { start, end: end + countRowsToFill(rows, end, 1, viewportHeight) };
 }
 
-/** Removes the rows that lie wholly beyond the largest buffer. */
+/**
+ * Removes the rows that lie wholly beyond the largest buffer, but no more height above the viewport
+ * than remains below it. iOS and Android clamp the offset to the shorter content before they
+ * subtract the removed height, so a larger removal would scroll the list.
+ */
 export function trimRange(
   { start }: RowRange,
   { heights, offset, viewportHeight }: ListMetrics,
 ): RowRange {
   const buffer = MAX_BUFFER * viewportHeight;
-  return {
-    start: start + findRowIndex(heights, offset - buffer),
-    end: start + findRowIndex(heights, offset + viewportHeight + buffer) + 1,
-  };
+  const endIndex = findRowIndex(heights, offset + viewportHeight + buffer) + 1;
+  const heightBelow = sumHeights(heights.slice(0, endIndex)) - offset - viewportHeight;
+  const removableHeight = Math.min(offset - buffer, heightBelow);
+  return { start: start + findRowIndex(heights, removableHeight), end: start + endIndex };
 }
