@@ -67,13 +67,30 @@ test.describe('on the real commentary', () => {
       .toEqual([expect.stringMatching(/\n\(Tafseer Ibn Kathir, Al-Isra 17:1\)$/)]);
   });
 
-  test("Open commentary in Urdu opens at the verse's label", async ({ page }) => {
-    await page.goto('/read/ur/7/143');
+  for (const [description, chapter, number] of [
+    ['a verse inside a block', 7, 143],
+    ["a block's first verse", 7, 103],
+    ["a chapter's first verse", 59, 1],
+  ] as const) {
+    test(`Open commentary in Urdu opens ${description} at its label`, async ({ page }) => {
+      await page.goto(`/read/ur/${chapter}/${number}`);
 
-    await page.getByRole('button', { name: 'Actions for verse 7:143' }).tap();
+      const name = `Actions for verse ${chapter}:${number}`;
+      await page.getByRole('button', { name, exact: true }).tap();
+      await page.getByRole('button', { name: 'Open commentary' }).tap();
+
+      const label = page.getByRole('heading', { name: `Verse ${number}`, exact: true });
+      await expectAtTop(label, PARAGRAPH_INSET);
+    });
+  }
+
+  test('Open commentary inside a block finds a label that is in the next one', async ({ page }) => {
+    await page.goto('/read/tafseerUr/32/15');
+
+    await page.getByRole('link', { name: 'Actions for verse 32:17' }).tap();
     await page.getByRole('button', { name: 'Open commentary' }).tap();
 
-    await expectAtTop(page.getByRole('heading', { name: 'Verse 143' }), PARAGRAPH_INSET);
+    await expectAtTop(page.getByRole('heading', { name: 'Verse 17' }), PARAGRAPH_INSET);
   });
 
   test('Select passage copies the paragraphs between two taps', async ({ page }) => {

@@ -73,6 +73,21 @@ export async function selectVerseBlocks(
   return selectBlockContents(database, blocks);
 }
 
+/** Returns the index of the paragraph with a verse's label, or null if its own block lacks one. */
+export async function selectLabelParagraphIndex(
+  database: SqlExecutor,
+  language: Language,
+  reference: VerseReference,
+): Promise<number | null> {
+  const [label] = await database.selectAll<{ paragraphIndex: number }>(
+    `SELECT paragraph_index AS paragraphIndex
+     FROM tafseer_verse_labels AS label JOIN tafseer_blocks AS block ON block.id = block_id
+     WHERE label.language = ? AND verse_id = ? AND ? BETWEEN from_verse AND to_verse`,
+    [language, formatVerseId(reference), reference.number],
+  );
+  return label?.paragraphIndex ?? null;
+}
+
 /** `blocks` are consecutive blocks of one language and chapter. */
 async function selectBlockContents(
   database: SqlExecutor,

@@ -15,6 +15,7 @@ import { openVerseActions } from '@/features/verseActions/verseActionSheet';
 import { formatVerseOrnament } from '@/quran/hafs';
 import { getTafseerSection } from '@/quran/sections';
 import type { Verse } from '@/quran/types';
+import { useServices } from '@/services/ServicesContext';
 import { useTheme } from '@/theme/ThemeContext';
 import { GUTTER, RADII, TOUCH_TARGET } from '@/theme/tokens';
 
@@ -40,6 +41,7 @@ interface BlockVerseProps {
 
 function VerseSpan({ verse, onOpenActions }: BlockVerseProps): ReactElement {
   const { colors } = useTheme();
+  const { haptics } = useServices();
   const isPlaying = useIsVersePlaying(verse.id);
   const isBookmarked = useIsVerseBookmarked(verse.id);
   return (
@@ -47,7 +49,10 @@ function VerseSpan({ verse, onOpenActions }: BlockVerseProps): ReactElement {
       role="link"
       aria-label={`Actions for verse ${verse.id}${isPlaying ? ', playing' : ''}`}
       onPress={() => onOpenActions(verse)}
-      onLongPress={() => onOpenActions(verse)}
+      onLongPress={() => {
+        haptics.playImpact();
+        onOpenActions(verse);
+      }}
       style={isPlaying && { backgroundColor: colors.accentTint, color: colors.accent }}
     >
       {`${verse.arabic}\u00a0`}

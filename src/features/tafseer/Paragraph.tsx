@@ -20,7 +20,13 @@ export function Paragraph({ row }: { row: ParagraphRow }): ReactElement {
   );
   const style = [styles.paragraph, isLast && styles.lastParagraph];
 
-  if (!selection) return <View style={style}>{text}</View>;
+  if (!selection) {
+    return (
+      <View testID={`paragraph-${block.id}-${paragraphIndex}`} style={style}>
+        {text}
+      </View>
+    );
+  }
 
   const range = findRangeOfParagraph(selection, block.id, paragraphIndex);
   return (

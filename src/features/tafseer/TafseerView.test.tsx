@@ -68,6 +68,14 @@ it("bookmarks one of a block's verses without leaving it", async () => {
   expect(await screen.findByLabelText('94:1 is bookmarked')).toBeOnTheScreen();
 });
 
+it("opens the actions of a block's verse on a long press", async () => {
+  await openTafseer();
+
+  await fireEvent(screen.getByRole('link', { name: 'Actions for verse 94:1' }), 'longPress');
+
+  expect(await screen.findByRole('button', { name: 'Bookmark' })).toBeOnTheScreen();
+});
+
 it('saves the paragraph that it opened at', async () => {
   const { database } = await openTafseer('?paragraph=0');
 

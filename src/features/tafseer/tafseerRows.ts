@@ -148,9 +148,14 @@ export function getTafseerTargetKey(
   return getBlockHeaderKey(block);
 }
 
-/** Returns the index of the paragraph of `block` at which the commentary on a verse begins. */
-export function getVerseParagraphIndex(block: BlockContent, verseNumber: number): number {
-  return block.verseStarts.find((start) => start.verseNumber === verseNumber)?.paragraphIndex ?? 0;
+/**
+ * Returns the index of the paragraph of `block` at which the commentary on a verse begins, or null
+ * if the block has labels but not this verse's, which may be in the next block.
+ */
+export function getVerseParagraphIndex(block: BlockContent, verseNumber: number): number | null {
+  if (block.verseStarts.length === 0) return 0;
+  const verseStart = block.verseStarts.find((start) => start.verseNumber === verseNumber);
+  return verseStart?.paragraphIndex ?? null;
 }
 
 export function isRowOfVerse(row: TafseerRow, verseNumber: number): boolean {

@@ -18,14 +18,15 @@ import { TranslationExcerpt } from '@/components/TranslationExcerpt';
 import { formatReference, getChapter } from '@/data/chapters';
 import { playFromVerse } from '@/features/audio/playbackActions';
 import { useIsVerseBookmarked, useToggleVerseBookmark } from '@/features/bookmarks/useBookmarks';
-import { getNoteHref, getReaderHref } from '@/features/navigation/hrefs';
+import { getNoteHref } from '@/features/navigation/hrefs';
 import { useHasNote } from '@/features/notes/useNotes';
 import { useSettings } from '@/features/preferences/settingsStore';
-import { getSectionLanguage, getTafseerSection, getTranslation } from '@/quran/sections';
+import { getSectionLanguage, getTranslation } from '@/quran/sections';
 import { formatVerseShareText } from '@/quran/shareText';
 import type { Section, Verse } from '@/quran/types';
 
 import { copyText, useShareText } from './textSharing';
+import { useOpenCommentary } from './useOpenCommentary';
 
 interface VerseActionsProps {
   verse: Verse;
@@ -53,6 +54,7 @@ function VerseActions({ verse, section, onOpenCommentary }: VerseActionsProps): 
   const shareText = useShareText();
 
   const language = section === 'mushaf' ? defaultLanguage : getSectionLanguage(section);
+  const openCommentary = useOpenCommentary(language, verse);
   const text = formatVerseShareText(verse, language, getChapter(verse.chapter).nameLatin);
   const actions: { label: string; glyph: IconGlyph; run: () => void }[] = [
     {
@@ -70,8 +72,7 @@ function VerseActions({ verse, section, onOpenCommentary }: VerseActionsProps): 
     {
       label: 'Open commentary',
       glyph: ScrollText,
-      run:
-        onOpenCommentary ?? (() => router.push(getReaderHref(getTafseerSection(language), verse))),
+      run: onOpenCommentary ?? openCommentary,
     },
     { label: 'Play from here', glyph: Play, run: () => void playFromVerse(verse) },
   ];
