@@ -13,6 +13,8 @@ interface MeasuredWord {
   box: Box;
   /** The bounds of the drawn glyphs, marks included. */
   ink: Box;
+  /** The word's view, padding included, to which a phone clips it. */
+  frame: Box;
   rowCount: number;
 }
 
@@ -52,9 +54,11 @@ export async function findLayoutDefects(page: Page, pageNumber: number): Promise
     const location = `page ${pageNumber}, text line ${lineIndex + 1}`;
     const previousBottom = lines[lineIndex - 1]?.box.bottom ?? -Infinity;
     if (lineBox.top < previousBottom - TOLERANCE) defects.push(`${location} overlaps the previous`);
-    words.forEach(({ text, box, ink, rowCount }, wordIndex) => {
+    words.forEach(({ text, box, ink, frame, rowCount }, wordIndex) => {
       const previousLeft = words[wordIndex - 1]?.box.left ?? Infinity;
-      const isClippedSideways = ink.left < pageBox.left || ink.right > pageBox.right;
+      const isClippedSideways =
+        ink.left < Math.max(pageBox.left, frame.left - TOLERANCE) ||
+        ink.right > Math.min(pageBox.right, frame.right + TOLERANCE);
       const isClippedVertically =
         ink.top < pageBox.top - TOLERANCE ||
         (!isScrollable && ink.bottom > pageBox.bottom + TOLERANCE);
@@ -97,6 +101,7 @@ function measurePage(pageNumber: number): string | null {
         top: baseline - metrics.actualBoundingBoxAscent,
         bottom: baseline + metrics.actualBoundingBoxDescent,
       },
+      frame: element.getBoundingClientRect().toJSON(),
       rowCount: new Set(Array.from(range.getClientRects(), (rect) => rect.top)).size,
     };
   };

@@ -23,6 +23,16 @@ export interface VerseSegment {
 /** The gap between the words of a centred or a wrapped line. */
 export const NATURAL_GAP_EM = 0.24;
 
+/** In the Hafs font this is the line over the words of a prostration. */
+const SAJDAH_OVERLINE = '\u06e4';
+const OVERLINE_OVERHANG_EM = 1;
+const MARK_OVERHANG_EM = 0.25;
+
+/** Returns how far, at most, a word's marks reach past either end of its advance width. */
+export function getOverhangEm(text: string): number {
+  return text.includes(SAJDAH_OVERLINE) ? OVERLINE_OVERHANG_EM : MARK_OVERHANG_EM;
+}
+
 /** Assigns each word its verse: a line starts in `firstVerseId`, and each ornament ends a verse. */
 export function parseLine(printedLine: MushafLine): Line {
   const { kind, firstVerseId, isCentered, wordWidthsEm } = printedLine;

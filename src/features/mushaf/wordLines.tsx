@@ -7,7 +7,14 @@ import { useTheme } from '@/theme/ThemeContext';
 import { TEXT_VARIANTS } from '@/theme/typography';
 
 import { getWordGapEm, type PageLayout } from './pageLayout';
-import { groupByVerse, measureWords, NATURAL_GAP_EM, type Line, type Word } from './pageLines';
+import {
+  getOverhangEm,
+  groupByVerse,
+  measureWords,
+  NATURAL_GAP_EM,
+  type Line,
+  type Word,
+} from './pageLines';
 
 export interface VerseHandlers {
   onPressVerse: (verseId: VerseId) => void;
@@ -101,13 +108,20 @@ function Words({ words, fontSize }: WordsProps): ReactElement[] {
   const { colors } = useTheme();
   // The explicit height keeps the tallest marks unclipped in a line that is lower than the text.
   const lineHeight = Math.round(fontSize * TEXT_VARIANTS.quran.lineHeightRatio);
-  const wordStyle = [styles.word, { fontSize, lineHeight, height: lineHeight, color: colors.text }];
-  const ornamentStyle = [wordStyle, { color: colors.accent }];
-  return words.map(({ text, isOrnament }, index) => (
-    <Text key={index} allowFontScaling={false} style={isOrnament ? ornamentStyle : wordStyle}>
-      {text}
-    </Text>
-  ));
+  return words.map(({ text, isOrnament }, index) => {
+    const overhang = Math.ceil(getOverhangEm(text) * fontSize);
+    const style = [
+      styles.word,
+      { fontSize, lineHeight, height: lineHeight, color: isOrnament ? colors.accent : colors.text },
+      // Phones clip text to its view. The negative margin cancels the padding in the layout.
+      { paddingHorizontal: overhang, marginHorizontal: -overhang },
+    ];
+    return (
+      <Text key={index} allowFontScaling={false} style={style}>
+        {text}
+      </Text>
+    );
+  });
 }
 
 const styles = StyleSheet.create({
@@ -119,5 +133,5 @@ const styles = StyleSheet.create({
     userSelect: 'none',
   },
   highlight: { position: 'absolute', top: 1, bottom: 1, left: 0, right: 0, borderRadius: 8 },
-  word: { ...TEXT_VARIANTS.quran.style, includeFontPadding: false },
+  word: { ...TEXT_VARIANTS.quran.style, includeFontPadding: false, overflow: 'visible' },
 });
