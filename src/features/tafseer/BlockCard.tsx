@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
@@ -132,7 +132,8 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.card,
     borderBottomRightRadius: RADII.card,
   },
-  verses: SCRIPT_OVERHANG,
+  // Android ignores padding when it finds the touched span, and would pick a neighbouring verse.
+  verses: Platform.OS === 'android' ? { overflow: 'visible' } : SCRIPT_OVERHANG,
   chips: { flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: 8 },
   chipTarget: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
