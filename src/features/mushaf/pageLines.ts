@@ -26,7 +26,7 @@ export const NATURAL_GAP_EM = 0.24;
 /** In the Hafs font this is the line over the words of a prostration. */
 const SAJDAH_OVERLINE = '\u06e4';
 const OVERLINE_OVERHANG_EM = 1;
-const MARK_OVERHANG_EM = 0.25;
+const MARK_OVERHANG_EM = 0.3;
 
 /** Returns how far, at most, a word's marks reach past either end of its advance width. */
 export function getOverhangEm(text: string): number {
