@@ -38,7 +38,7 @@ async function press(name: string | RegExp, role: 'button' | 'radio' = 'button')
 }
 
 async function dragRail(fromY: number, toY: number) {
-  await fireEvent(getRail(), 'layout', {
+  await fireEvent(getRail().parent, 'layout', {
     nativeEvent: { layout: { height: RAIL_HEIGHT } },
   });
   const rail = createGestureController('jump-rail');
