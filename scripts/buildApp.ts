@@ -27,6 +27,10 @@ for (const assetPath of [CONTENT_OUTPUT_PATHS.databasePath, HAFS_FONT_ASSET_PATH
 
 // With source maps, Hermes leaves debug information out of the bytecode, as in a release build.
 const exportArguments = ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+if (process.platform === 'linux' && process.arch !== 'x64') {
+  console.warn('On Linux the Hermes compiler needs x86-64, so the bundles stay JavaScript.');
+  exportArguments.push('--no-bytecode');
+}
 const { status } = spawnSync(
   process.execPath,
   [require.resolve('expo/bin/cli'), ...exportArguments],
@@ -43,5 +47,5 @@ for (const platform of PLATFORMS) {
   const problems = checkBundle(bundle, apiUrl);
   if (problems.length > 0) exitWithMessage(`The ${platform} bundle ${problems.join(', and ')}.`);
   const megabytes = (bundle.bytecode.length / 1e6).toFixed(2);
-  console.log(`${platform}: ${megabytes} MB of bytecode from ${bundle.sources.length} modules`);
+  console.log(`${platform}: ${megabytes} MB from ${bundle.sources.length} modules`);
 }

@@ -15,14 +15,22 @@ interface ExportMetadata {
   fileMetadata: Record<string, { bundle: string }>;
 }
 
+/** The map of a JavaScript bundle has one section per module; that of bytecode is flat. */
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function listSources(sourceMap: SourceMap): string[] {
+  if ('sources' in sourceMap) return sourceMap.sources;
+  return sourceMap.sections.flatMap((section) => listSources(section.map));
+}
+
 export function readBundle(exportDirectory: string, platform: string): Bundle {
   const metadataPath = path.join(exportDirectory, 'metadata.json');
   const { fileMetadata } = JSON.parse(readFileSync(metadataPath, 'utf8')) as ExportMetadata;
   const bundleName = fileMetadata[platform]?.bundle;
   if (!bundleName) throw new Error(`${metadataPath} has no bundle for platform "${platform}"`);
   const bundlePath = path.join(exportDirectory, bundleName);
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as Bundle;
-  return { bytecode: readFileSync(bundlePath), sources };
+  const sourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as SourceMap;
+  return { bytecode: readFileSync(bundlePath), sources: listSources(sourceMap) };
 }
 
 /** Returns each reason that the bundle must not ship. */
