@@ -115,7 +115,11 @@ runMain(async () => {
   );
 
   const bundlers = [startPreview(addresses), ...(content.isStandIn ? [] : [startMetro(addresses)])];
-  await Promise.all(bundlers.map((bundler) => bundler.waitForLine(EXPO_READY_PATTERN)));
+  try {
+    await Promise.all(bundlers.map((bundler) => bundler.waitForLine(EXPO_READY_PATTERN)));
+  } catch (error) {
+    if (!isStopping) throw error;
+  }
   printAddresses(addresses, content.isStandIn);
 
   const exitCode = await Promise.race(bundlers.map((bundler) => bundler.exitCode));
