@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useBottomInset } from '@/components/bottomInset';
@@ -14,13 +14,12 @@ import { ScreenTitle } from '@/components/ScreenTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { EmptyState } from '@/components/states';
 import type { Bookmark } from '@/data/bookmarks';
-import { useVersePreload } from '@/data/useVerse';
 import { getChaptersHref, getMushafHref } from '@/features/navigation/hrefs';
 import { useSettings } from '@/features/preferences/settingsStore';
 import { GUTTER, LIST_GAP } from '@/theme/tokens';
 
 import { PageBookmarkRow, VerseBookmarkRow } from './bookmarkRows';
-import { listBookmarks, useBookmarkStore } from './bookmarkStore';
+import { useBookmarkList } from './useBookmarkList';
 
 type BookmarkKind = Bookmark['kind'];
 
@@ -29,19 +28,10 @@ const KIND_OPTIONS: Option<BookmarkKind>[] = [
   { value: 'page', label: 'Pages' },
 ];
 
-/** These rows fill a screen. They render once, with their text; later rows read their own. */
-const PRELOADED_ROW_COUNT = 12;
-
 export function BookmarksScreen(): ReactElement {
   const [kind, setKind] = useState<BookmarkKind>('verse');
   const [isEditing, setIsEditing] = useState(false);
-  const allBookmarks = useBookmarkStore((state) => state.bookmarks);
-  const bookmarks = useMemo(() => listBookmarks(allBookmarks, kind), [allBookmarks, kind]);
-  const isPreloading = useVersePreload(
-    bookmarks
-      .slice(0, PRELOADED_ROW_COUNT)
-      .flatMap((bookmark) => (bookmark.kind === 'verse' ? bookmark.verseId : [])),
-  );
+  const { bookmarks, isPreloading } = useBookmarkList(kind);
   const paddingBottom = useBottomInset() + GUTTER;
   const isEmpty = bookmarks.length === 0;
   if (isEmpty && isEditing) setIsEditing(false);

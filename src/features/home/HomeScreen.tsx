@@ -10,12 +10,12 @@ import { ScreenTitle } from '@/components/ScreenTitle';
 import { ScrollContent } from '@/components/ScrollContent';
 import { openGoToVerse } from '@/features/chapters/goToVerseSheet';
 import { getReaderHref } from '@/features/navigation/hrefs';
-import { NoteListPreloader } from '@/features/notes/NoteListPreloader';
 import { useSettings } from '@/features/preferences/settingsStore';
 import type { VerseReference } from '@/quran/types';
 import { LIST_GAP } from '@/theme/tokens';
 
 import { ContinueReadingCard } from './ContinueReadingCard';
+import { ListPreloader } from './ListPreloader';
 import { SectionTiles } from './SectionTiles';
 import { Shortcuts } from './Shortcuts';
 
@@ -45,7 +45,7 @@ export function HomeScreen(): ReactElement {
         <SectionTiles />
         <Shortcuts />
       </ScrollContent>
-      <NoteListPreloader />
+      <ListPreloader />
     </Screen>
   );
 }
