@@ -75,7 +75,8 @@ test('Undo returns a swiped entry to its position, with its date', async ({ page
 
   await dragTouch(page, start, { x: start.x - 200, y: start.y });
   await expect(row).toBeHidden();
-  await page.getByRole('button', { name: 'Undo' }).tap();
+  // Chromium drops a tap that closely follows a fast drag.
+  await page.getByRole('button', { name: 'Undo' }).click();
 
   await expect(row).toContainText('29 Jan 2020');
   await expect.poll(() => getRightEnd(row)).toEqual(start);

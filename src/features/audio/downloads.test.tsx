@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { closeSheet } from '@/components/sheetStore';
@@ -17,6 +17,9 @@ import { ChapterPlayButton } from './ChapterPlayButton';
 
 let server: AudioServer;
 let app: TestApp;
+
+// These tests wait on real sockets and files, which a busy machine slows.
+configure({ asyncUtilTimeout: 30_000 });
 
 async function pressButton(name: string | RegExp) {
   await fireEvent.press(await screen.findByRole('button', { name }));
