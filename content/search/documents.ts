@@ -9,7 +9,7 @@ import type { VerseId } from '@/quran/types';
 import type { ContentTafseerBlock, ContentVerse, TextContent } from '../types';
 import { alignSpelling } from './alignSpelling';
 
-export interface SearchParagraph {
+interface SearchParagraph {
   words: string[];
   /** The normalized text of each word: ordinary spelling first and, for Arabic, then Uthmani. */
   spellings: string[][];

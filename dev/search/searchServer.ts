@@ -7,7 +7,7 @@ import type { components } from '@/api/schema';
 type SearchResponse = components['schemas']['SearchResponse'];
 
 export const SEARCH_SERVER_MODES = ['fixed', 'hang', '500', 'malformed'] as const;
-export type SearchServerMode = (typeof SEARCH_SERVER_MODES)[number];
+type SearchServerMode = (typeof SEARCH_SERVER_MODES)[number];
 
 /** Three pages of results, the same for every query. */
 export const FIXED_ITEMS: SearchResponse['items'] = Array.from({ length: 45 }, (_, index) => ({

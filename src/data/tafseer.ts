@@ -11,7 +11,7 @@ import type { SqlExecutor } from './database';
 import { selectVerseRange } from './verses';
 
 /** The paragraph at which the commentary on one verse begins. */
-export interface VerseStart {
+interface VerseStart {
   verseNumber: number;
   paragraphIndex: number;
 }

@@ -16,7 +16,7 @@ import {
   type Word,
 } from './pageLines';
 
-export interface VerseHandlers {
+interface VerseHandlers {
   onPressVerse: (verseId: VerseId) => void;
   onOpenVerseActions: (verseId: VerseId) => void;
 }

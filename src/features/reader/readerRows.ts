@@ -17,7 +17,7 @@ export interface ChapterRow extends ReaderRow {
   chapter: number;
 }
 
-export interface VerseRow extends ReaderRow {
+interface VerseRow extends ReaderRow {
   type: 'verse';
   verse: Verse;
   language: Language;

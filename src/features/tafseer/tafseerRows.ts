@@ -18,7 +18,7 @@ const BLOCK_HEADER_HEIGHT = 50;
 const PARAGRAPH_SPACING = 24;
 
 /** The top of the card that holds a block's Arabic verses. */
-export interface BlockHeaderRow extends ReaderRow {
+interface BlockHeaderRow extends ReaderRow {
   type: 'blockHeader';
   block: BlockContent;
 }
