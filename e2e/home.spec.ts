@@ -5,7 +5,7 @@ test('Go to verse opens a typed verse', async ({ page }) => {
   await page.getByRole('button', { name: 'Go to verse' }).tap();
 
   await page.getByRole('textbox', { name: 'Verse, chapter or juz' }).fill('ayat ul kursi');
-  await page.keyboard.press('Enter');
+  await page.getByRole('dialog').getByRole('textbox').press('Enter');
 
   await expect(page).toHaveURL('/read/en/2/255');
 });
