@@ -4,6 +4,7 @@ test('Go to verse opens a typed verse', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Go to verse' }).tap();
 
+  await expect(page.getByRole('dialog').getByRole('textbox')).toBeInViewport({ ratio: 1 });
   await page.getByRole('textbox', { name: 'Verse, chapter or juz' }).fill('ayat ul kursi');
   await page.getByRole('dialog').getByRole('textbox').press('Enter');
 
