@@ -102,6 +102,20 @@ module.exports = defineConfig([
     rules: { 'expo/no-dynamic-env-var': 'off' },
   },
   {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXAttribute[name.name="keyboardDismissMode"]',
+          message:
+            'Use onScrollBeginDrag={Keyboard.dismiss}. With keyboardDismissMode, react-native-web ' +
+            'blurs the focused field on every scroll event, including a programmatic one.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/app/**/*.tsx'],
     ignores: ['**/_layout.tsx'],
     rules: { 'max-lines': ['error', 59] },

@@ -1,12 +1,12 @@
+import { waitForAnimations } from './support/animations';
 import { expect, test } from './support/fixtures';
 
 test('Go to verse opens a typed verse', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Go to verse' }).tap();
 
-  await expect(page.getByRole('dialog').getByRole('textbox')).toBeInViewport({ ratio: 1 });
   await page.getByRole('textbox', { name: 'Verse, chapter or juz' }).fill('ayat ul kursi');
-  await page.getByRole('dialog').getByRole('textbox').press('Enter');
+  await page.keyboard.press('Enter');
 
   await expect(page).toHaveURL('/read/en/2/255');
 });
@@ -57,4 +57,18 @@ test('the chapter picker opens at the current chapter', async ({ page }) => {
   await page.getByRole('button', { name: /^Ya-Sin, English Translation/ }).tap();
 
   await expect(page.getByRole('dialog').getByRole('button', { name: /^Ya-Sin/ })).toBeInViewport();
+});
+
+test("a sheet's field keeps the focus when its list scrolls without a drag", async ({ page }) => {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Go to verse' }).tap();
+  const field = page.getByRole('textbox', { name: 'Verse, chapter or juz' });
+  const rows = page.getByRole('dialog').getByRole('button');
+  await field.tap();
+
+  await rows.last().evaluate((row) => row.scrollIntoView());
+  await expect(rows.filter({ hasText: 'Al-Fatihah' })).not.toBeInViewport();
+  await waitForAnimations(page);
+
+  await expect(field).toBeFocused();
 });

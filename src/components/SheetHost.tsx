@@ -2,7 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -43,12 +43,8 @@ function PresentedSheet({ sheet, isOpen }: { sheet: Sheet; isOpen: boolean }): R
   const scrimStyle = useAnimatedStyle(() => ({ opacity: Math.min(animatedIndex.get() + 1, 1) }));
   const topInset = insets.top + 24;
 
-  // A passive effect could run after the sheet's own field has taken the focus, and blur it.
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-  }, [isOpen]);
-
   useEffect(() => {
+    Keyboard.dismiss();
     if (isOpen) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         closeSheet();

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useBottomInset } from '@/components/bottomInset';
 import { ChipGroup } from '@/components/ChipGroup';
@@ -61,7 +61,7 @@ export function ChaptersScreen({ requestedSection }: ChaptersScreenProps): React
           extraData={section}
           renderItem={({ item }) => <ChapterRow chapter={item} section={section} />}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={{ paddingBottom }}
         />
       ) : (

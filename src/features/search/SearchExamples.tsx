@@ -5,7 +5,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Type from 'lucide-react-native/icons/type';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText, type TextAppearance } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -59,7 +59,7 @@ interface SearchExamplesProps {
 
 export function SearchExamples({ onSelect }: SearchExamplesProps): ReactElement {
   return (
-    <ScrollContent keyboardDismissMode="on-drag">
+    <ScrollContent onScrollBeginDrag={Keyboard.dismiss}>
       <SectionLabel>Try a search</SectionLabel>
       <Card style={styles.card}>
         {EXAMPLES.map((example, index) => (
