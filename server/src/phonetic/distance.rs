@@ -3,15 +3,15 @@
 //! The table has one column per letter of the text and one row per letter of the query. Both are
 //! read backwards, so the last row holds the cost of the best match that starts at each letter.
 
-use std::array;
+use wide::u8x32;
 
 use super::costs::{REPETITION, get_insertion_cost};
 
 pub const ALPHABET_SIZE: usize = 26;
 pub const LANE_COUNT: usize = 32;
 
-/// One cost for each of `LANE_COUNT` segments of the text. Operations on it compile to SIMD.
-pub type Lanes = [u8; LANE_COUNT];
+/// One cost for each of `LANE_COUNT` segments of the text.
+pub type Lanes = u8x32;
 
 /// A cell of the table. Costs saturate at `u8::MAX`, which stands for no match.
 pub trait Cell: Copy {
@@ -25,18 +25,18 @@ pub trait Cell: Copy {
 
 impl Cell for Lanes {
     type Cost = Lanes;
-    const UNMATCHED: Self = [u8::MAX; LANE_COUNT];
+    const UNMATCHED: Self = Lanes::splat(u8::MAX);
 
     fn convert_cost(cost: u8) -> Lanes {
-        [cost; LANE_COUNT]
+        Lanes::splat(cost)
     }
 
     fn add_cost(self, cost: Lanes) -> Self {
-        array::from_fn(|lane| self[lane].saturating_add(cost[lane]))
+        self.saturating_add(cost)
     }
 
     fn select_minimum(self, other: Self) -> Self {
-        array::from_fn(|lane| self[lane].min(other[lane]))
+        self.min(other)
     }
 }
 

@@ -115,11 +115,10 @@ impl PhoneticIndex {
             let costs = column
                 .advance(&letters.costs, letters.end_costs)
                 .add_cost(letters.start_costs);
-            let lowest_cost = costs.into_iter().fold(u8::MAX, u8::min);
-            if lowest_cost > cost_limit || offset >= self.segment_length {
+            if costs.reduce_min() > cost_limit || offset >= self.segment_length {
                 continue;
             }
-            for (lane, cost) in costs.into_iter().enumerate() {
+            for (lane, cost) in costs.to_array().into_iter().enumerate() {
                 if cost <= cost_limit {
                     let start = lane * self.segment_length + offset;
                     let candidate = Candidate { cost, start };
@@ -163,12 +162,12 @@ fn interleave_letters(letters: [Letter; LANE_COUNT]) -> LaneLetters {
     LaneLetters {
         costs: LetterCosts {
             substitution: array::from_fn(|index| {
-                array::from_fn(|lane| costs[lane].substitution[index])
+                Lanes::from_array(array::from_fn(|lane| costs[lane].substitution[index]))
             }),
-            deletion: array::from_fn(|lane| costs[lane].deletion),
+            deletion: Lanes::from_array(array::from_fn(|lane| costs[lane].deletion)),
         },
-        start_costs: letters.map(|letter| letter.start_cost),
-        end_costs: letters.map(|letter| letter.end_cost),
+        start_costs: Lanes::from_array(letters.map(|letter| letter.start_cost)),
+        end_costs: Lanes::from_array(letters.map(|letter| letter.end_cost)),
     }
 }
 
