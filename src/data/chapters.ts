@@ -31,5 +31,5 @@ export function formatReference(reference: VerseReference): string {
 
 /** Returns, for example, "Meccan · 7 verses". */
 export function formatChapterSummary({ revelation, verseCount }: Chapter): string {
-  return `${revelation === 'meccan' ? 'Meccan' : 'Medinan'} · ${verseCount} verses`;
+  return `${revelation === 'meccan' ? 'Meccan' : 'Medinan'} · ${verseCount}\u00a0verses`;
 }

@@ -1,10 +1,10 @@
 import { formatByteCount, formatDuration } from './formatAudio';
 
 test.each([
-  [0, '0 MB'],
-  [1, '0.1 MB'],
-  [16_800_000, '16.8 MB'],
-  [1_234_000_000, '1.23 GB'],
+  [0, '0\u00a0MB'],
+  [1, '0.1\u00a0MB'],
+  [16_800_000, '16.8\u00a0MB'],
+  [1_234_000_000, '1.23\u00a0GB'],
 ])('formats %i bytes as %s', (byteCount, expected) => {
   expect(formatByteCount(byteCount)).toBe(expected);
 });

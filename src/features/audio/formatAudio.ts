@@ -8,13 +8,13 @@ function formatMegabytes(byteCount: number): string {
 
 /** Uses decimal units, as the phones' storage settings do. */
 export function formatByteCount(byteCount: number): string {
-  if (byteCount === 0) return '0 MB';
-  if (byteCount >= BYTES_PER_GB) return `${(byteCount / BYTES_PER_GB).toFixed(2)} GB`;
-  return `${formatMegabytes(byteCount)} MB`;
+  if (byteCount === 0) return '0\u00a0MB';
+  if (byteCount >= BYTES_PER_GB) return `${(byteCount / BYTES_PER_GB).toFixed(2)}\u00a0GB`;
+  return `${formatMegabytes(byteCount)}\u00a0MB`;
 }
 
 export function formatByteProgress(bytesDone: number, bytesTotal: number): string {
-  return `${formatMegabytes(bytesDone)} of ${formatMegabytes(bytesTotal)} MB`;
+  return `${formatMegabytes(bytesDone)} of ${formatMegabytes(bytesTotal)}\u00a0MB`;
 }
 
 /** Returns "17:42", or "1:57:08" from one hour. */
