@@ -136,3 +136,14 @@ testWithStandIn(
     await expect(getResult(page, /^Al-Baqarah 2:64,/)).toBeInViewport();
   },
 );
+
+test('the Phonetic suggestion is clear of the tab bar on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openSearch(page);
+
+  await getField(page).fill('qzxwvk');
+
+  const button = await page.getByRole('button', { name: 'Turn on Phonetic' }).boundingBox();
+  const tab = await page.getByRole('tab', { name: 'Search' }).boundingBox();
+  expect(Number(button?.y) + Number(button?.height)).toBeLessThan(Number(tab?.y));
+});

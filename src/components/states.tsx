@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useTheme } from '@/theme/ThemeContext';
@@ -13,22 +13,36 @@ import { ScrollContent } from './ScrollContent';
 
 /** Local reads end sooner than this, so they show no spinner. */
 const SPINNER_DELAY_MS = 200;
+/** At a font scale of 1. */
+const SHORT_WINDOW_HEIGHT = 600;
 
 interface EmptyStateProps {
   glyph: IconGlyph;
   title?: string;
   message: string;
   action?: { label: string; onPress: () => void } | undefined;
+  /** Omits the icon in a short window, where it would push the action under the tab bar. */
+  isBelowSearchField?: boolean;
 }
 
 /** Fills the rest of a screen with an icon, a message and what to do next. */
-export function EmptyState({ glyph, title, message, action }: EmptyStateProps): ReactElement {
-  const { colors } = useTheme();
+export function EmptyState({
+  glyph,
+  title,
+  message,
+  action,
+  isBelowSearchField = false,
+}: EmptyStateProps): ReactElement {
+  const { colors, fontScale } = useTheme();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT * fontScale;
+  const showsIcon = !(isBelowSearchField && isWindowShort);
   return (
     <ScrollContent contentContainerStyle={styles.centered}>
-      <View style={[styles.circle, { backgroundColor: colors.accentTint }]}>
-        <Icon glyph={glyph} size={32} />
-      </View>
+      {showsIcon && (
+        <View style={[styles.circle, { backgroundColor: colors.accentTint }]}>
+          <Icon glyph={glyph} size={32} />
+        </View>
+      )}
       {title && (
         <AppText role="heading" variant="title" style={styles.text}>
           {title}

@@ -66,6 +66,7 @@ export function ChaptersScreen({ requestedSection }: ChaptersScreenProps): React
         />
       ) : (
         <EmptyState
+          isBelowSearchField
           glyph={SearchX}
           title="No chapter found"
           message="Try another spelling, or a chapter number from 1 to 114."

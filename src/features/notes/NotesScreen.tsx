@@ -47,6 +47,7 @@ export function NotesScreen(): ReactElement {
     if (list.notes.length === 0) {
       return (
         <EmptyState
+          isBelowSearchField
           glyph={SearchX}
           title="No matching notes"
           message="Try another word, a chapter’s name, or a verse such as 2:255."

@@ -17,6 +17,7 @@ export function NoMatches({ query, isPhoneticOn, onChangePhonetic }: NoMatchesPr
   const canSwitchHelp = !isPhoneticOn || query.phonetic;
   return (
     <EmptyState
+      isBelowSearchField
       glyph={SearchX}
       title="No matches"
       message={getAdvice(query, isPhoneticOn)}

@@ -45,7 +45,7 @@ export function SearchBody({
   const { results } = search;
   if (queryStatus === 'empty') return <SearchExamples onSelect={onSelectExample} />;
   if (queryStatus !== 'valid') {
-    return <EmptyState glyph={TextCursorInput} {...LENGTH_HINTS[queryStatus]} />;
+    return <EmptyState isBelowSearchField glyph={TextCursorInput} {...LENGTH_HINTS[queryStatus]} />;
   }
   if (search.hasFailed) {
     return <ErrorState message="The search could not be run." onRetry={search.restartSearch} />;
@@ -63,7 +63,14 @@ export function SearchBody({
   if (typedReference?.kind === 'verse') return null;
   if (!results || search.isLoading) return <ResultSkeleton />;
   if (typedReference) {
-    return <EmptyState glyph={Hash} title="No such verse" message={typedReference.message} />;
+    return (
+      <EmptyState
+        isBelowSearchField
+        glyph={Hash}
+        title="No such verse"
+        message={typedReference.message}
+      />
+    );
   }
   return (
     <NoMatches
