@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { SheetHost } from '@/components/SheetHost';
 import { renderWithProviders } from '@dev/testing/renderWithProviders';
@@ -45,4 +46,15 @@ test('the Juz tab selects the first verse of a juz', async () => {
   await fireEvent.press(await screen.findByRole('button', { name: /^Juz 3,/ }));
 
   expect(onSelect).toHaveBeenCalledWith({ chapter: 2, number: 253 });
+});
+
+test('dragging the list dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderSheet();
+  const [list] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
+  dismissKeyboard.mockClear();
+
+  await fireEvent(list, 'scrollBeginDrag');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
