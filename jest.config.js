@@ -40,8 +40,6 @@ module.exports = {
   testTimeout: 180_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(availableParallelism(), 8),
-  // A worker with no open handle can need more than the default 500 ms to exit.
-  workerGracefulExitTimeout: 5000,
   projects: [
     {
       ...sharedOptions,
