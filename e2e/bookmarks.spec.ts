@@ -1,9 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { upsertBookmark } from '@/data/bookmarks';
-
 import { expect, test } from './support/fixtures';
-import { seedDatabase } from './support/seedDatabase';
+import { seedDatabase, writeVerseBookmark } from './support/seedDatabase';
 import { dragTouch, longPress, type Point } from './support/touch';
 
 /** Opens Bookmarks with verses 2:1 to 2:`count`, listed in that order. */
@@ -12,13 +10,7 @@ async function openBookmarks(page: Page, count: number) {
     for (let number = 1; number <= count; number++) {
       const verseId = `2:${number}`;
       const createdAt = new Date(2020, 0, 31 - number).getTime();
-      await upsertBookmark(database, {
-        kind: 'verse',
-        id: verseId,
-        verseId,
-        section: 'en',
-        createdAt,
-      });
+      await writeVerseBookmark(database, verseId, 'en', createdAt);
     }
   });
   await page.goto('/bookmarks');

@@ -4,7 +4,7 @@ import { upsertBookmark } from '@/data/bookmarks';
 import { upsertNote, upsertNoteDraft } from '@/data/notes';
 
 import { dragRail, getList } from './reader';
-import { seedDatabase } from './seedDatabase';
+import { seedDatabase, writeVerseBookmark } from './seedDatabase';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -63,7 +63,7 @@ function seedUserRecords(page: Page): Promise<void> {
     for (const [index, verseId] of ['2:152', '94:6', '55:13', '2:282'].entries()) {
       const createdAt = Date.now() - index * index * DAY_MS;
       const section = index === 2 ? 'ur' : 'en';
-      await upsertBookmark(database, { kind: 'verse', id: verseId, verseId, section, createdAt });
+      await writeVerseBookmark(database, verseId, section, createdAt);
     }
     const updatedAt = Date.now();
     await upsertBookmark(database, { kind: 'page', id: '50', page: 50, createdAt: updatedAt });

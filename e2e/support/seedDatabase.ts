@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { upsertBookmark } from '@/data/bookmarks';
 import type { Database, SqlValue } from '@/data/database';
+import type { Language, VerseId } from '@/quran/types';
 
 const MANIFEST_URL = '**/audio/manifest.json';
 
@@ -38,4 +40,13 @@ export async function seedDatabase(
   }, JSON.stringify(statements));
   await page.goto('about:blank');
   await page.unroute(MANIFEST_URL);
+}
+
+export function writeVerseBookmark(
+  database: Database,
+  verseId: VerseId,
+  section: Language,
+  createdAt: number,
+): Promise<void> {
+  return upsertBookmark(database, { kind: 'verse', id: verseId, verseId, section, createdAt });
 }
