@@ -137,13 +137,13 @@ testWithStandIn(
   },
 );
 
-test('the Phonetic suggestion is clear of the tab bar on a small phone', async ({ page }) => {
+test('the Phonetic suggestion ends above the tab bar on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openSearch(page);
 
   await getField(page).fill('qzxwvk');
 
-  const button = await page.getByRole('button', { name: 'Turn on Phonetic' }).boundingBox();
-  const tab = await page.getByRole('tab', { name: 'Search' }).boundingBox();
-  expect(Number(button?.y) + Number(button?.height)).toBeLessThan(Number(tab?.y));
+  const buttonBox = await page.getByRole('button', { name: 'Turn on Phonetic' }).boundingBox();
+  const tabBox = await page.getByRole('tab', { name: 'Search' }).boundingBox();
+  expect(Number(buttonBox?.y) + Number(buttonBox?.height)).toBeLessThan(Number(tabBox?.y));
 });

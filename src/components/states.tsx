@@ -13,7 +13,7 @@ import { ScrollContent } from './ScrollContent';
 
 /** Local reads end sooner than this, so they show no spinner. */
 const SPINNER_DELAY_MS = 200;
-/** At a font scale of 1. */
+/** A window is short below this height in dp, multiplied by `fontScale`. */
 const SHORT_WINDOW_HEIGHT = 600;
 
 interface EmptyStateProps {

@@ -10,7 +10,8 @@ use super::costs::{REPETITION, get_insertion_cost};
 pub const ALPHABET_SIZE: usize = 26;
 pub const LANE_COUNT: usize = 32;
 
-/// One cost for each of `LANE_COUNT` segments of the text.
+/// One cost for each of `LANE_COUNT` segments of the text. With `[u8; 32]` in place of this
+/// aligned vector, a scan takes twice as long in some processes.
 pub type Lanes = u8x32;
 
 /// A cell of the table. Costs saturate at `u8::MAX`, which stands for no match.
